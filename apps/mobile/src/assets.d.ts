@@ -1,0 +1,5 @@
+declare module '*.webp' {
+  /** The id that Metro's asset registry gives the image. */
+  const assetId: number;
+  export default assetId;
+}

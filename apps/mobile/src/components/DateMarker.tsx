@@ -1,0 +1,69 @@
+import { Text, type TextColor } from '@trisplit/ui';
+import moment from 'moment';
+import { View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
+import type { Day, LocalDate } from '@/domain/model';
+import { DAY_COLORS } from './dayColors';
+
+type DateMarkerProps = {
+  date: LocalDate;
+  /** The first day colours the circle, and each further day adds a dot. */
+  days: Day[];
+  isPlanned?: boolean;
+  hasRing?: boolean;
+  /** The colour of the number when `days` is empty. */
+  emptyColor?: TextColor;
+};
+
+function getCircleStyle(day: Day, isPlanned: boolean) {
+  const { text, textOnFill, fillClass, borderClass } = DAY_COLORS[day];
+  return isPlanned
+    ? { className: `border border-dashed ${borderClass}`, color: text }
+    : { className: fillClass, color: textOnFill };
+}
+
+/** The day of the month in a circle that is coloured by that date's workouts. */
+export function DateMarker({
+  date,
+  days,
+  isPlanned = false,
+  hasRing = false,
+  emptyColor = 'foreground',
+}: DateMarkerProps) {
+  const [firstDay, ...otherDays] = days;
+  const circleStyle = firstDay && getCircleStyle(firstDay, isPlanned);
+  return (
+    <View
+      className={twJoin(
+        'aspect-square w-full max-w-[42px] rounded-full border-2 p-0.5',
+        hasRing ? 'border-foreground' : 'border-transparent',
+      )}
+    >
+      <View
+        className={twJoin(
+          'flex-1 items-center justify-center rounded-full',
+          circleStyle?.className,
+        )}
+      >
+        <Text
+          variant="control"
+          color={circleStyle?.color ?? emptyColor}
+          maxFontSizeMultiplier={1.2}
+        >
+          {moment.utc(date).date()}
+        </Text>
+      </View>
+      <View className="absolute -right-0.5 -bottom-0.5 flex-row">
+        {otherDays.map((day) => (
+          <View
+            key={day}
+            className={twJoin(
+              '-ml-1 size-4 rounded-full border-2 border-surface',
+              DAY_COLORS[day].fillClass,
+            )}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

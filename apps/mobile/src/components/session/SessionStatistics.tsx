@@ -1,0 +1,26 @@
+import { Statistic } from '@trisplit/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Session } from '@/domain/model';
+import { useFormatter } from '@/hooks/useFormatter';
+import { formatMinutes } from '@/i18n/formatText';
+
+type SessionStatisticsProps = { session: Session };
+
+/** The duration, set count and volume of a finished session. */
+export function SessionStatistics({ session }: SessionStatisticsProps) {
+  const { t } = useTranslation();
+  const { unit, formatNumber, formatWeightValue } = useFormatter();
+  const { durationSec, workingSetCount, volumeKg } = session;
+  const duration =
+    durationSec === null
+      ? { value: t('common.noValue') }
+      : { value: formatMinutes(durationSec), unit: t('training.minuteUnit') };
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+      <Statistic {...duration} caption={t('summary.duration')} />
+      <Statistic value={formatNumber(workingSetCount)} caption={t('summary.sets')} />
+      <Statistic value={formatWeightValue(volumeKg)} unit={unit} caption={t('summary.volume')} />
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { eq } from 'drizzle-orm';
+import type { Exercise } from '@/domain/model';
+import { requireRow, type Database } from './database';
+import { exercises } from './schema';
+
+export function readExercise(database: Database, exerciseId: string): Exercise {
+  const row = database.select().from(exercises).where(eq(exercises.id, exerciseId)).get();
+  return requireRow(row, 'exercises', exerciseId);
+}
+
+/** Returns every exercise, deleted ones included, ordered by name. */
+export function readExercises(database: Database): Exercise[] {
+  return database.select().from(exercises).orderBy(exercises.name).all();
+}
+
+export function insertExercise(database: Database, exercise: Exercise): void {
+  database.insert(exercises).values(exercise).run();
+}
+
+export function updateExercise(
+  database: Database,
+  exerciseId: string,
+  changes: Partial<Exercise>,
+): void {
+  database.update(exercises).set(changes).where(eq(exercises.id, exerciseId)).run();
+}

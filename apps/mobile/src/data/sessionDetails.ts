@@ -1,0 +1,56 @@
+import { eq } from 'drizzle-orm';
+import { groupBy } from '@/domain/collections';
+import type { ActiveSession, SessionDetail, SessionExerciseDetail } from '@/domain/model';
+import type { Database } from './database';
+import { exercises, sessionExercises, setEntries } from './schema';
+import { findActiveSessionRow, findSession } from './sessions';
+import { readPreviousSets } from './setEntries';
+
+/** Returns the exercises of a session by position, including those without a logged set. */
+export function readSessionExerciseDetails(
+  database: Database,
+  sessionId: string,
+): SessionExerciseDetail[] {
+  const sets = database
+    .select()
+    .from(setEntries)
+    .where(eq(setEntries.sessionId, sessionId))
+    .orderBy(setEntries.setIndex)
+    .all();
+  const setsBySessionExerciseId = groupBy(sets, (set) => set.sessionExerciseId);
+
+  return database
+    .select({ sessionExercise: sessionExercises, exercise: exercises })
+    .from(sessionExercises)
+    .innerJoin(exercises, eq(exercises.id, sessionExercises.exerciseId))
+    .where(eq(sessionExercises.sessionId, sessionId))
+    .orderBy(sessionExercises.position)
+    .all()
+    .map(({ sessionExercise, exercise }) => {
+      const exerciseSets = setsBySessionExerciseId.get(sessionExercise.id) ?? [];
+      return {
+        ...sessionExercise,
+        exercise,
+        workingSets: exerciseSets.filter((set) => !set.isWarmup),
+        warmupSets: exerciseSets.filter((set) => set.isWarmup),
+      };
+    });
+}
+
+export function findSessionDetail(
+  database: Database,
+  sessionId: string,
+): SessionDetail | undefined {
+  const session = findSession(database, sessionId);
+  return session && { ...session, exercises: readSessionExerciseDetails(database, sessionId) };
+}
+
+export function findActiveSession(database: Database): ActiveSession | undefined {
+  const session = findActiveSessionRow(database);
+  if (!session) return undefined;
+  const activeExercises = readSessionExerciseDetails(database, session.id).map((detail) => ({
+    ...detail,
+    previousSets: readPreviousSets(database, detail.exerciseId),
+  }));
+  return { ...session, exercises: activeExercises };
+}

@@ -1,0 +1,24 @@
+import { eq } from 'drizzle-orm';
+import type { Session } from '@/domain/model';
+import type { Database } from './database';
+import { sessions } from './schema';
+
+export function findSession(database: Database, sessionId: string): Session | undefined {
+  return database.select().from(sessions).where(eq(sessions.id, sessionId)).get();
+}
+
+export function findActiveSessionRow(database: Database): Session | undefined {
+  return database.select().from(sessions).where(eq(sessions.state, 'active')).get();
+}
+
+export function insertSession(database: Database, session: Session): void {
+  database.insert(sessions).values(session).run();
+}
+
+export function updateSession(
+  database: Database,
+  sessionId: string,
+  changes: Partial<Session>,
+): void {
+  database.update(sessions).set(changes).where(eq(sessions.id, sessionId)).run();
+}

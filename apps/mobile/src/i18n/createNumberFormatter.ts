@@ -1,0 +1,66 @@
+import type { LoadType, SetValues, Unit } from '@/domain/model';
+import { convertFromKg, getDisplayWeight } from '@/domain/weight';
+import type { Region } from '@/services/Services';
+import { i18n } from './i18n';
+
+/** Creates the functions that format numbers for `region` and weights in `unit`. */
+export function createNumberFormatter(region: Region, unit: Unit) {
+  const options = { maximumFractionDigits: 2, numberingSystem: 'latn' };
+  const numberFormat = new Intl.NumberFormat(region.languageTag, options);
+  const inputFormat = new Intl.NumberFormat(region.languageTag, { ...options, useGrouping: false });
+
+  /** `6240.5` → `6,240.5` */
+  const formatNumber = (value: number) => numberFormat.format(value);
+
+  /** `6240.5` → `6240.5`, which `parseNumberInput` reads. */
+  const formatInputNumber = (value: number) => inputFormat.format(value);
+
+  /** `72.4` → `72.5` */
+  const formatWeightValue = (weightKg: number) => formatNumber(getDisplayWeight(weightKg, unit));
+
+  /** `72.4` → `72.5 kg` */
+  const formatWeight = (weightKg: number) => `${formatWeightValue(weightKg)} ${unit}`;
+
+  /** `1.25` → `1.25`, for increments and plates. */
+  const formatExactWeightValue = (weightKg: number) => formatNumber(convertFromKg(weightKg, unit));
+
+  /** `1.25` → `1.25 kg` */
+  const formatExactWeight = (weightKg: number) => `${formatExactWeightValue(weightKg)} ${unit}`;
+
+  /** `-2.5` → `−2.5` */
+  const formatWeightChangeValue = (deltaKg: number) =>
+    (deltaKg < 0 ? '−' : '+') + formatExactWeightValue(Math.abs(deltaKg));
+
+  /** Formats a weight by its meaning: `72.5 kg`, `Bodyweight`, `+10 kg` or `30 kg assist`. */
+  function formatLoad(weightKg: number, loadType: LoadType): string {
+    const weight = formatWeight(weightKg);
+    if (loadType === 'external') return weight;
+    if (weightKg === 0) return i18n.t('training.bodyweight');
+    return loadType === 'assisted' ? i18n.t('training.assistance', { weight }) : `+${weight}`;
+  }
+
+  /** Lists the reps of consecutive sets after their load: `100 kg × 8, 8 · 80 kg × 10`. */
+  function formatSets(sets: SetValues[], loadType: LoadType): string {
+    const runs: { load: string; reps: number[] }[] = [];
+    for (const { weightKg, reps } of sets) {
+      const load = formatLoad(weightKg, loadType);
+      const lastRun = runs.at(-1);
+      if (lastRun?.load === load) lastRun.reps.push(reps);
+      else runs.push({ load, reps: [reps] });
+    }
+    return runs.map(({ load, reps }) => `${load} × ${reps.join(', ')}`).join(' · ');
+  }
+
+  return {
+    unit,
+    formatNumber,
+    formatInputNumber,
+    formatWeightValue,
+    formatWeight,
+    formatExactWeightValue,
+    formatExactWeight,
+    formatWeightChangeValue,
+    formatLoad,
+    formatSets,
+  };
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
+import { logSetEntry } from '@/application/session/setOperations';
+import type { ActiveExercise, SetEntry } from '@/domain/model';
+import { buildSetChips, type SetChip } from '@/domain/setChips';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useOperation } from '@/hooks/useOperation';
+import { DOUBLE_TAP_INTERVAL_MS } from '../doubleTap';
+import { SetChipButton } from './SetChipButton';
+import { SetSheet } from './SetSheet';
+
+/** Returns the width of a chip: four columns when they fill every row, and otherwise three. */
+function getColumnClass(chipCount: number): string {
+  return chipCount % 4 === 0 ? 'w-1/4' : 'w-[33.3%]';
+}
+
+type SetChipGridProps = { activeExercise: ActiveExercise };
+
+export function SetChipGrid({ activeExercise }: SetChipGridProps) {
+  const { services } = useAppContext();
+  const runOperation = useOperation();
+  const [editedChip, setEditedChip] = useState<SetChip | null>(null);
+  const chips = buildSetChips(activeExercise);
+  const nextChip = chips.find((chip) => !chip.entry);
+
+  function wasJustLogged({ completedAt }: SetEntry): boolean {
+    const ageMs = services.getCurrentTime().getTime() - (completedAt?.getTime() ?? 0);
+    return Math.abs(ageMs) < DOUBLE_TAP_INTERVAL_MS;
+  }
+
+  function handlePress(chip: SetChip) {
+    if (!chip.entry) {
+      if (runOperation(logSetEntry, activeExercise.id, chip.setIndex))
+        services.haptics.playImpact();
+    } else if (!wasJustLogged(chip.entry)) {
+      setEditedChip(chip);
+    }
+  }
+
+  return (
+    <View className="-m-1 flex-row flex-wrap">
+      {chips.map((chip) => (
+        <View key={chip.setIndex} className={twJoin('p-1', getColumnClass(chips.length))}>
+          <SetChipButton
+            chip={chip}
+            loadType={activeExercise.exercise.loadType}
+            isNext={chip === nextChip}
+            onPress={() => handlePress(chip)}
+            onLongPress={() => setEditedChip(chip)}
+          />
+        </View>
+      ))}
+      <SetSheet
+        activeExercise={activeExercise}
+        chip={editedChip}
+        onClose={() => setEditedChip(null)}
+      />
+    </View>
+  );
+}

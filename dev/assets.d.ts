@@ -1,0 +1,5 @@
+declare module '*.wasm' {
+  /** The URL at which Metro serves the file. */
+  const url: string;
+  export default url;
+}

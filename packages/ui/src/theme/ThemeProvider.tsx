@@ -1,0 +1,30 @@
+import { HeroUINativeProvider, type HeroUINativeConfig } from 'heroui-native/provider';
+import { useMemo, type PropsWithChildren } from 'react';
+import { DialogHost, DialogProvider } from '../overlays/Dialog';
+import { ModalBackground, ModalCountProvider } from '../overlays/modalCount';
+import { LabelsContext } from './labels';
+
+// iOS's full-window overlay would cover system sheets, such as the photo picker.
+const HEROUI_CONFIG: HeroUINativeConfig = {
+  devInfo: { stylingPrinciples: false },
+  toast: { disableFullWindowOverlay: true, maxVisibleToasts: 1 },
+};
+
+type ThemeProviderProps = PropsWithChildren<{ closeLabel: string }>;
+
+/** Hosts sheets, dialogs and toasts. Their content sees only the contexts above this provider. */
+export function ThemeProvider({ closeLabel, children }: ThemeProviderProps) {
+  const labels = useMemo(() => ({ close: closeLabel }), [closeLabel]);
+  return (
+    <LabelsContext value={labels}>
+      <ModalCountProvider>
+        <DialogProvider>
+          <HeroUINativeProvider config={HEROUI_CONFIG}>
+            <ModalBackground>{children}</ModalBackground>
+            <DialogHost />
+          </HeroUINativeProvider>
+        </DialogProvider>
+      </ModalCountProvider>
+    </LabelsContext>
+  );
+}

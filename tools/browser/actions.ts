@@ -1,0 +1,32 @@
+import type { Page } from 'playwright-core';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+const LONG_PRESS_DURATION_MS = 700;
+
+/** Returns the first visible control with `role` whose accessible name equals or matches `name`. */
+export function getControl(page: Page, role: Role, name: string | RegExp) {
+  return page.getByRole(role, { name, exact: true }).first();
+}
+
+export function pressControl(page: Page, role: Role, name: string | RegExp): Promise<void> {
+  return getControl(page, role, name).click();
+}
+
+/** Presses each of the buttons `names` in order. */
+export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await pressControl(page, 'button', name);
+}
+
+export function longPressButton(page: Page, name: string | RegExp): Promise<void> {
+  return getControl(page, 'button', name).click({ delay: LONG_PRESS_DURATION_MS });
+}
+
+export function fillField(page: Page, name: string, text: string): Promise<void> {
+  return getControl(page, 'textbox', name).fill(text);
+}
+
+/** Moves the page's clock forward and fires the timers that become due. */
+export function advanceClock(page: Page, durationSec: number): Promise<void> {
+  return page.clock.fastForward(durationSec * 1000);
+}

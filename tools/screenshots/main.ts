@@ -1,0 +1,38 @@
+// Usage: npm run screenshots -- [--scale N] [scene name prefix…]
+import { parseArgs } from 'node:util';
+import { withPreview, type Preview } from '../browser/withPreview';
+import { captureScene, OUTPUT_DIRECTORY } from './captureScene';
+import * as sceneGroups from './scenes';
+
+const CONCURRENT_PAGE_COUNT = 2;
+
+const { values, positionals: prefixes } = parseArgs({
+  allowPositionals: true,
+  options: { scale: { type: 'string', default: '1' } },
+});
+
+const scenes = Object.values(sceneGroups)
+  .flatMap((group) => Object.entries(group))
+  .filter(([name]) => prefixes.length === 0 || prefixes.some((prefix) => name.startsWith(prefix)));
+if (scenes.length === 0)
+  throw new Error(`No scene name starts with any of: ${prefixes.join(', ')}`);
+
+async function captureScenes(preview: Preview): Promise<void> {
+  // The workers share one iterator, so each scene is captured once.
+  const queue = scenes.values();
+  async function runWorker() {
+    for (const [name, scene] of queue) {
+      try {
+        await captureScene(preview, name, scene, { scale: Number(values.scale) });
+        console.log(`captured ${name}`);
+      } catch (error) {
+        console.error(`FAILED ${name}:`, error);
+        process.exitCode = 1;
+      }
+    }
+  }
+  await Promise.all(Array.from({ length: CONCURRENT_PAGE_COUNT }, runWorker));
+  console.log(`Output directory: ${OUTPUT_DIRECTORY}`);
+}
+
+void withPreview(captureScenes);

@@ -1,0 +1,3 @@
+export { HOME_SCENES } from './home';
+export { LAUNCH_SCENES } from './launch';
+export { SESSION_SCENES } from './session';
