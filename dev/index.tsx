@@ -2,8 +2,12 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/App';
 import { PhoneFrame } from './preview/PhoneFrame';
 import { createPreviewServices } from './preview/createPreviewServices';
+import { enableScopedThemes } from './preview/enableScopedThemes';
+import { lockClippedViews } from './preview/lockClippedViews';
 
 async function startPreview() {
+  enableScopedThemes();
+  lockClippedViews();
   const services = await createPreviewServices();
   registerRootComponent(() => (
     <PhoneFrame>

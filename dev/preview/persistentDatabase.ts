@@ -1,4 +1,4 @@
-import { createSqlJsConnection, type SqlJsConnection } from '@test/fakes/createSqlJsConnection';
+import { createSqlJsConnection } from '@test/fakes/createSqlJsConnection';
 import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
@@ -11,7 +11,7 @@ const BYTES_PER_DELAY_MS = 50_000;
 export async function openPersistentDatabase(isReset: boolean) {
   const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
   const storedBytes = isReset ? undefined : await get<Uint8Array>(STORAGE_KEY);
-  const connection: SqlJsConnection = createSqlJsConnection(new sqlJs.Database(storedBytes));
+  const connection = createSqlJsConnection(new sqlJs.Database(storedBytes));
   let byteCount = storedBytes?.length ?? 0;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 

@@ -9,8 +9,16 @@ export function getControl(page: Page, role: Role, name: string | RegExp) {
   return page.getByRole(role, { name, exact: true }).first();
 }
 
-export function pressControl(page: Page, role: Role, name: string | RegExp): Promise<void> {
-  return getControl(page, role, name).click();
+export async function pressControl(
+  page: Page,
+  role: Role,
+  name: string | RegExp,
+  durationMs = 0,
+): Promise<void> {
+  const control = getControl(page, role, name);
+  // This waits for animations to end. A click on a moving control would retry by scrolling to it.
+  await control.scrollIntoViewIfNeeded();
+  await control.click({ delay: durationMs });
 }
 
 /** Presses each of the buttons `names` in order. */
@@ -19,7 +27,7 @@ export async function pressButtons(page: Page, ...names: (string | RegExp)[]): P
 }
 
 export function longPressButton(page: Page, name: string | RegExp): Promise<void> {
-  return getControl(page, 'button', name).click({ delay: LONG_PRESS_DURATION_MS });
+  return pressControl(page, 'button', name, LONG_PRESS_DURATION_MS);
 }
 
 export function fillField(page: Page, name: string, text: string): Promise<void> {

@@ -1,31 +1,41 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { groupBy } from '@/domain/collections';
 import type { ActiveSession, SessionDetail, SessionExerciseDetail } from '@/domain/model';
 import type { Database } from './database';
+import { definePreparedQuery } from './definePreparedQuery';
 import { exercises, sessionExercises, setEntries } from './schema';
 import { findActiveSessionRow, findSession } from './sessions';
 import { readPreviousSets } from './setEntries';
+
+const getSetsQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(setEntries)
+    .where(eq(setEntries.sessionId, sql.placeholder('sessionId')))
+    .orderBy(setEntries.setIndex)
+    .prepare(),
+);
+
+const getExercisesQuery = definePreparedQuery((database) =>
+  database
+    .select({ sessionExercise: sessionExercises, exercise: exercises })
+    .from(sessionExercises)
+    .innerJoin(exercises, eq(exercises.id, sessionExercises.exerciseId))
+    .where(eq(sessionExercises.sessionId, sql.placeholder('sessionId')))
+    .orderBy(sessionExercises.position)
+    .prepare(),
+);
 
 /** Returns the exercises of a session by position, including those without a logged set. */
 export function readSessionExerciseDetails(
   database: Database,
   sessionId: string,
 ): SessionExerciseDetail[] {
-  const sets = database
-    .select()
-    .from(setEntries)
-    .where(eq(setEntries.sessionId, sessionId))
-    .orderBy(setEntries.setIndex)
-    .all();
+  const sets = getSetsQuery(database).all({ sessionId });
   const setsBySessionExerciseId = groupBy(sets, (set) => set.sessionExerciseId);
 
-  return database
-    .select({ sessionExercise: sessionExercises, exercise: exercises })
-    .from(sessionExercises)
-    .innerJoin(exercises, eq(exercises.id, sessionExercises.exerciseId))
-    .where(eq(sessionExercises.sessionId, sessionId))
-    .orderBy(sessionExercises.position)
-    .all()
+  return getExercisesQuery(database)
+    .all({ sessionId })
     .map(({ sessionExercise, exercise }) => {
       const exerciseSets = setsBySessionExerciseId.get(sessionExercise.id) ?? [];
       return {

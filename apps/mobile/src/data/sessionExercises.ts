@@ -1,29 +1,37 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql, type Placeholder } from 'drizzle-orm';
 import type { SessionExercise } from '@/domain/model';
 import type { Database } from './database';
+import { definePreparedQuery } from './definePreparedQuery';
+import { prepareInsert } from './prepareInsert';
 import { sessionExercises } from './schema';
 
 /** Returns the condition for rows of `exerciseId` that have a working set in a finished session. */
-export function matchCountedRows(exerciseId: string) {
+export function matchCountedRows(exerciseId: string | Placeholder) {
   return and(eq(sessionExercises.exerciseId, exerciseId), eq(sessionExercises.isCounted, true));
 }
+
+const getLatestRowQuery = definePreparedQuery((database) =>
+  database
+    .select({ id: sessionExercises.id, topSetWeightKg: sessionExercises.topSetWeightKg })
+    .from(sessionExercises)
+    .where(matchCountedRows(sql.placeholder('exerciseId')))
+    .orderBy(desc(sessionExercises.startedAt))
+    .limit(1)
+    .prepare(),
+);
+
+const getRowInserter = definePreparedQuery((database) => prepareInsert(database, sessionExercises));
 
 /** Returns the row of `exerciseId` in the most recent finished session that has a set of it. */
 export function findLatestSessionExercise(
   database: Database,
   exerciseId: string,
 ): Pick<SessionExercise, 'id' | 'topSetWeightKg'> | undefined {
-  return database
-    .select({ id: sessionExercises.id, topSetWeightKg: sessionExercises.topSetWeightKg })
-    .from(sessionExercises)
-    .where(matchCountedRows(exerciseId))
-    .orderBy(desc(sessionExercises.startedAt))
-    .limit(1)
-    .get();
+  return getLatestRowQuery(database).get({ exerciseId });
 }
 
 export function insertSessionExercise(database: Database, sessionExercise: SessionExercise): void {
-  database.insert(sessionExercises).values(sessionExercise).run();
+  getRowInserter(database)(sessionExercise);
 }
 
 export function updateSessionExercise(

@@ -1,21 +1,29 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { SetEntry, SetValues } from '@/domain/model';
 import type { Database } from './database';
+import { definePreparedQuery } from './definePreparedQuery';
 import { setEntries } from './schema';
 import { findLatestSessionExercise } from './sessionExercises';
+
+const getWorkingSetsQuery = definePreparedQuery((database) =>
+  database
+    .select({ reps: setEntries.reps, weightKg: setEntries.weightKg })
+    .from(setEntries)
+    .where(
+      and(
+        eq(setEntries.sessionExerciseId, sql.placeholder('sessionExerciseId')),
+        eq(setEntries.isWarmup, false),
+      ),
+    )
+    .orderBy(setEntries.setIndex)
+    .prepare(),
+);
 
 /** Returns the working sets of `exerciseId` in the most recent finished session that has any. */
 export function readPreviousSets(database: Database, exerciseId: string): SetValues[] {
   const sessionExercise = findLatestSessionExercise(database, exerciseId);
   if (!sessionExercise) return [];
-  return database
-    .select({ reps: setEntries.reps, weightKg: setEntries.weightKg })
-    .from(setEntries)
-    .where(
-      and(eq(setEntries.sessionExerciseId, sessionExercise.id), eq(setEntries.isWarmup, false)),
-    )
-    .orderBy(setEntries.setIndex)
-    .all();
+  return getWorkingSetsQuery(database).all({ sessionExerciseId: sessionExercise.id });
 }
 
 export function insertSetEntry(database: Database, setEntry: SetEntry): void {

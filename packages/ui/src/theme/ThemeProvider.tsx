@@ -2,12 +2,12 @@ import { HeroUINativeProvider, type HeroUINativeConfig } from 'heroui-native/pro
 import { useMemo, type PropsWithChildren } from 'react';
 import { DialogHost, DialogProvider } from '../overlays/Dialog';
 import { ModalBackground, ModalCountProvider } from '../overlays/modalCount';
+import { ToastProvider } from '../overlays/Toast';
 import { LabelsContext } from './labels';
 
-// iOS's full-window overlay would cover system sheets, such as the photo picker.
 const HEROUI_CONFIG: HeroUINativeConfig = {
   devInfo: { stylingPrinciples: false },
-  toast: { disableFullWindowOverlay: true, maxVisibleToasts: 1 },
+  toast: false,
 };
 
 type ThemeProviderProps = PropsWithChildren<{ closeLabel: string }>;
@@ -18,12 +18,14 @@ export function ThemeProvider({ closeLabel, children }: ThemeProviderProps) {
   return (
     <LabelsContext value={labels}>
       <ModalCountProvider>
-        <DialogProvider>
-          <HeroUINativeProvider config={HEROUI_CONFIG}>
-            <ModalBackground>{children}</ModalBackground>
-            <DialogHost />
-          </HeroUINativeProvider>
-        </DialogProvider>
+        <ToastProvider>
+          <DialogProvider>
+            <HeroUINativeProvider config={HEROUI_CONFIG}>
+              <ModalBackground>{children}</ModalBackground>
+              <DialogHost />
+            </HeroUINativeProvider>
+          </DialogProvider>
+        </ToastProvider>
       </ModalCountProvider>
     </LabelsContext>
   );

@@ -1,8 +1,10 @@
 import { createExercise } from '@/domain/defaults';
 import type { Database } from '../database';
-import { insertExercise, readExercises, updateExercise } from '../exercises';
+import { readExercises, updateExercise } from '../exercises';
 import { hasChanges } from '../hasChanges';
+import { prepareInsert } from '../prepareInsert';
 import { recalculateExerciseTotals } from '../recalculateTotals';
+import { exercises } from '../schema';
 import { getCatalogExerciseId } from './catalog';
 import type { CatalogEntry } from './CatalogEntry';
 
@@ -13,6 +15,7 @@ export function applyCatalog(database: Database, entries: CatalogEntry[], now: D
   const storedBySlug = new Map(
     readExercises(database).map((exercise) => [exercise.slug, exercise]),
   );
+  const insertExerciseRow = prepareInsert(database, exercises);
 
   for (const { remoteImagePaths, ...entry } of entries) {
     const fields = {
@@ -21,8 +24,7 @@ export function applyCatalog(database: Database, entries: CatalogEntry[], now: D
     };
     const stored = storedBySlug.get(entry.slug);
     if (!stored) {
-      insertExercise(
-        database,
+      insertExerciseRow(
         createExercise({
           ...fields,
           id: getCatalogExerciseId(entry.slug),

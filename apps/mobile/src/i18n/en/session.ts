@@ -1,5 +1,6 @@
 export const session = {
   progress: '{{logged}} of {{planned}} sets',
+  shortProgress: '{{logged}}/{{planned}}',
   minimize: 'Minimize workout',
   open: 'Open workout: {{day}}',
   inProgress: '{{day}} in progress',

@@ -1,4 +1,4 @@
-import { Icon, PressableCard, Text } from '@trisplit/ui';
+import { Icon, PressableCard, Text, useIsNarrowScreen } from '@trisplit/ui';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +12,7 @@ type DayCardProps = { day: Day };
 export function DayCard({ day }: DayCardProps) {
   const { t } = useTranslation();
   const overview = useDayOverview(day);
+  const isNarrowScreen = useIsNarrowScreen();
   const captions = [
     t('home.countAndAverage', {
       exercises: t('training.exerciseCount', { count: overview.exerciseCount }),
@@ -39,9 +40,11 @@ export function DayCard({ day }: DayCardProps) {
           </Text>
         ))}
       </View>
-      <View className="size-11 items-center justify-center rounded-full bg-surface-secondary">
-        <Icon icon={Play} size={18} />
-      </View>
+      {!isNarrowScreen && (
+        <View className="size-11 items-center justify-center rounded-full bg-surface-secondary">
+          <Icon icon={Play} size={18} />
+        </View>
+      )}
     </PressableCard>
   );
 }

@@ -12,6 +12,7 @@ import { RepCorrectionRow } from './RepCorrectionRow';
 
 /** Space kept above the expanded card when it fits: a collapsed card with its correction row. */
 const PRECEDING_CARD_HEIGHT = 170;
+const CARD_GAP = 10;
 
 type ExerciseListProps = {
   session: ActiveSession;
@@ -34,7 +35,10 @@ export function ExerciseList({ session, expandedId, bottomInset, onExpand }: Exe
   function scrollToExpandedCard({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (scrolledIdRef.current === expandedId) return;
     scrolledIdRef.current = expandedId;
-    const spareHeight = Math.max(viewportHeightRef.current - paddingBottom - layout.height, 0);
+    const spareHeight = Math.max(
+      viewportHeightRef.current - paddingBottom - layout.height,
+      CARD_GAP,
+    );
     const y = Math.max(layout.y - Math.min(spareHeight, PRECEDING_CARD_HEIGHT), 0);
     scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }

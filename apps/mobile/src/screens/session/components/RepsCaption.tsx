@@ -9,7 +9,7 @@ export function RepsCaption({ kind, sets }: RepsCaptionProps) {
   const { t } = useTranslation();
   if (sets.length === 0) return null;
   return (
-    <Text variant="caption" color="muted">
+    <Text variant="caption" color="muted" className="shrink">
       {t(`session.${kind}`, { reps: sets.map((set) => set.reps).join(',') })}
     </Text>
   );

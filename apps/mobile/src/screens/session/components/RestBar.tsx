@@ -24,11 +24,12 @@ export function RestBar({ session, onHeightChange }: RestBarProps) {
   const timer = getRestTimer(session);
   return (
     <View
-      className="absolute inset-x-3 bottom-0"
+      className="absolute inset-x-0 bottom-0"
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       {timer && (
-        <FadeIn offsetY={40} style={{ paddingBottom }}>
+        <FadeIn offsetY={40} className="px-3" style={{ paddingBottom }}>
+          <View className="absolute inset-x-0 top-1/2 bottom-0 bg-background" />
           <InverseCard className="gap-2.5 px-4 py-3">
             <RestBarContent session={session} timer={timer} />
           </InverseCard>

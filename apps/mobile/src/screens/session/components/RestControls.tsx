@@ -1,4 +1,4 @@
-import { Button, SegmentedControl, Text } from '@trisplit/ui';
+import { Button, SegmentedControl, Text, useIsNarrowScreen } from '@trisplit/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { adjustRest, changeRestMode, skipRest } from '@/application/rest/restOperations';
@@ -20,6 +20,7 @@ type RestControlsProps = { session: ActiveSession; timer: RestTimer };
 export function RestControls({ session, timer }: RestControlsProps) {
   const { t } = useTranslation();
   const runOperation = useOperation();
+  const isNarrowScreen = useIsNarrowScreen();
   const settings = useAppState((state) => state.settings);
   const restMode = findExerciseOfSet(session, timer.setEntryId)?.restMode ?? 'hypertrophy';
   const modeOptions = REST_MODES.map((value) => ({
@@ -32,9 +33,11 @@ export function RestControls({ session, timer }: RestControlsProps) {
       <View className="flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
           <RestCountdown timer={timer} variant="title" />
-          <Text variant="section" color="muted" className="max-[359px]:hidden">
-            {t('rest.label')}
-          </Text>
+          {!isNarrowScreen && (
+            <Text variant="section" color="muted">
+              {t('rest.label')}
+            </Text>
+          )}
         </View>
         {ADJUSTMENTS.map(({ nameKey, label, deltaSec }) => (
           <Button

@@ -36,7 +36,7 @@ export function SetChipButton({ chip, loadType, isNext, ...handlers }: SetChipBu
     <LongPressable
       aria-label={accessibleName}
       longPressLabel={t('session.chip.edit')}
-      className="min-h-16 items-center justify-center rounded-chip bg-surface-tertiary px-1 py-2"
+      className="min-h-16 items-center justify-center rounded-chip bg-surface-tertiary py-2"
       {...handlers}
     >
       {isNext && (

@@ -1,3 +1,4 @@
+import { useIsNarrowScreen } from '@trisplit/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
@@ -10,10 +11,8 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../doubleTap';
 import { SetChipButton } from './SetChipButton';
 import { SetSheet } from './SetSheet';
 
-/** Returns the width of a chip: four columns when they fill every row, and otherwise three. */
-function getColumnClass(chipCount: number): string {
-  return chipCount % 4 === 0 ? 'w-1/4' : 'w-[33.3%]';
-}
+/** The chip counts that need fewer rows in four columns than in three. */
+const FOUR_COLUMN_CHIP_COUNTS = [4, 7, 8, 10, 11, 12];
 
 type SetChipGridProps = { activeExercise: ActiveExercise };
 
@@ -23,6 +22,7 @@ export function SetChipGrid({ activeExercise }: SetChipGridProps) {
   const [editedChip, setEditedChip] = useState<SetChip | null>(null);
   const chips = buildSetChips(activeExercise);
   const nextChip = chips.find((chip) => !chip.entry);
+  const hasFourColumns = !useIsNarrowScreen() && FOUR_COLUMN_CHIP_COUNTS.includes(chips.length);
 
   function wasJustLogged({ completedAt }: SetEntry): boolean {
     const ageMs = services.getCurrentTime().getTime() - (completedAt?.getTime() ?? 0);
@@ -41,7 +41,10 @@ export function SetChipGrid({ activeExercise }: SetChipGridProps) {
   return (
     <View className="-m-1 flex-row flex-wrap">
       {chips.map((chip) => (
-        <View key={chip.setIndex} className={twJoin('p-1', getColumnClass(chips.length))}>
+        <View
+          key={chip.setIndex}
+          className={twJoin('p-1', hasFourColumns ? 'w-[24.99%]' : 'w-[33.33%]')}
+        >
           <SetChipButton
             chip={chip}
             loadType={activeExercise.exercise.loadType}

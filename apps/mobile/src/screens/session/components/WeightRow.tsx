@@ -1,4 +1,4 @@
-import { Button, Icon, Pressable, Text } from '@trisplit/ui';
+import { Button, Icon, Pressable, Text, useIsNarrowScreen } from '@trisplit/ui';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,13 +57,14 @@ function CurrentWeightButton({ activeExercise, onPress }: CurrentWeightButtonPro
 type WeightRowProps = { activeExercise: ActiveExercise };
 
 export function WeightRow({ activeExercise }: WeightRowProps) {
+  const isNarrowScreen = useIsNarrowScreen();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-y-2">
       <CurrentWeightButton activeExercise={activeExercise} onPress={() => setIsSheetOpen(true)} />
       <View className="flex-row gap-2">
         <RegressButton activeExercise={activeExercise} />
-        <ProgressButton activeExercise={activeExercise} />
+        <ProgressButton activeExercise={activeExercise} isCompact={isNarrowScreen} />
       </View>
       <WeightSheet
         activeExercise={activeExercise}

@@ -1,0 +1,19 @@
+const ROOT_THEME_SELECTOR = /^:root:where\((\.light|\.dark)\b/;
+
+function rewriteSelectors(rules: CSSRuleList): void {
+  for (const rule of Array.from(rules)) {
+    if (rule instanceof CSSLayerBlockRule) rewriteSelectors(rule.cssRules);
+    if (rule instanceof CSSStyleRule) {
+      const themeSelector = ROOT_THEME_SELECTOR.exec(rule.selectorText)?.[1];
+      if (themeSelector) rule.selectorText = themeSelector;
+    }
+  }
+}
+
+/**
+ * In a browser, Uniwind's `ScopedTheme` applies only the first block of variables per theme, which
+ * is HeroUI's. This makes the design system's block apply too, as it does on a phone.
+ */
+export function enableScopedThemes(): void {
+  for (const styleSheet of Array.from(document.styleSheets)) rewriteSelectors(styleSheet.cssRules);
+}
