@@ -1,11 +1,21 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '@/App';
 import type { Services } from '@/services/Services';
 import { createTestContext, type TestContext } from './createTestContext';
 
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, bottom: 34, left: 0, right: 0 },
+};
+
 /** Renders the app over `services` and waits until it has launched. */
 export async function launchApp(services: Services) {
-  render(<App services={services} />);
+  render(
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+      <App services={services} />
+    </SafeAreaProvider>,
+  );
   await advanceTime(0);
 }
 
