@@ -1,8 +1,13 @@
 import { createFakeServices } from '@test/fakes/createFakeServices';
+import { waitForPaint } from '@/adapters/waitForPaint';
 import { createAppContext } from '@/application/createAppContext';
 import type { Services } from '@/services/Services';
+import { applyConditions } from '../conditions/applyConditions';
 import { getScenario } from '../scenarios/scenarios';
-import { applyConditions } from './conditions';
+import { browserDocumentExchange } from '../standIns/browserDocumentExchange';
+import { installBackupStandIns } from '../standIns/installBackupStandIns';
+import { installImageStandIns } from '../standIns/installImageStandIns';
+import { installPhotoStandIns } from '../standIns/installPhotoStandIns';
 import { openPersistentDatabase } from './persistentDatabase';
 
 /** Returns the `scenario` query parameter and removes it from the address, so a reload keeps the data. */
@@ -22,6 +27,11 @@ export async function createPreviewServices(): Promise<Services> {
     loadScenario !== undefined,
   );
   const services = createFakeServices(connection);
+  Object.assign(services.documentExchange, browserDocumentExchange);
+  services.waitForPaint = waitForPaint;
+  installImageStandIns(services);
+  await installPhotoStandIns(services);
+  await installBackupStandIns(services);
 
   if (loadScenario) {
     await loadScenario(await createAppContext(services));
@@ -33,7 +43,7 @@ export async function createPreviewServices(): Promise<Services> {
   document.addEventListener('visibilitychange', () =>
     services.appLifecycle.setIsInForeground(!document.hidden),
   );
-  applyConditions(services, new URL(location.href).searchParams.getAll('condition'));
+  await applyConditions(services, new URL(location.href).searchParams.getAll('condition'));
 
   return { ...services, logError: (error) => console.info('Handled error:', error) };
 }

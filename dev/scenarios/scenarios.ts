@@ -1,19 +1,31 @@
-import type { AppContext } from '@/application/AppContext';
 import { changeSettings } from '@/application/changeSettings';
 import { getByName } from '../getByName';
 import { loadExtremeValues } from './loadExtremeValues';
 import { loadHistory } from './loadHistory';
 import { listDailyStartTimes, listSixMonthStartTimes } from './startTimes';
-
-/** Stores sample data in a fresh install. */
-type Scenario = (context: AppContext) => void | Promise<void>;
+import { BACKUP_SCENARIOS } from './backupScenarios';
+import { CHARTS_SCENARIOS } from './chartsScenarios';
+import { CSV_SCENARIOS } from './csvScenarios';
+import { EXERCISE_DETAIL_SCENARIOS } from './exerciseDetailScenarios';
+import { JOURNAL_SCENARIOS } from './journalScenarios';
+import { PROGRAM_SCENARIOS } from './programScenarios';
+import { SETTINGS_SCENARIOS } from './settingsScenarios';
+import type { Scenario, Scenarios } from './Scenario';
 
 function createDailyScenario(sessionCount: number): Scenario {
   return (context) =>
     loadHistory(context, listDailyStartTimes(context.services.getCurrentTime(), sessionCount));
 }
 
-const SCENARIOS: Record<string, Scenario> = {
+const SCENARIOS: Scenarios = {
+  ...BACKUP_SCENARIOS,
+  ...CHARTS_SCENARIOS,
+  ...CSV_SCENARIOS,
+  ...EXERCISE_DETAIL_SCENARIOS,
+  ...JOURNAL_SCENARIOS,
+  ...PROGRAM_SCENARIOS,
+  ...SETTINGS_SCENARIOS,
+
   empty: () => undefined,
   extremes: loadExtremeValues,
   large: createDailyScenario(10_000),

@@ -38,3 +38,16 @@ export function fillField(page: Page, name: string, text: string): Promise<void>
 export function advanceClock(page: Page, durationSec: number): Promise<void> {
   return page.clock.fastForward(durationSec * 1000);
 }
+
+/** Presses the button `name` and answers the file chooser that it opens with `file`. */
+export async function chooseFile(
+  page: Page,
+  name: string | RegExp,
+  file: { name: string; mimeType: string; buffer: Buffer },
+): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressControl(page, 'button', name),
+  ]);
+  await fileChooser.setFiles(file);
+}

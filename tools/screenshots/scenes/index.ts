@@ -1,3 +1,10 @@
+export { BACKUP_SCENES } from './backup';
+export { CHARTS_SCENES } from './charts';
+export { CSV_SCENES } from './csv';
+export { EXERCISE_DETAIL_SCENES } from './exerciseDetail';
 export { HOME_SCENES } from './home';
+export { JOURNAL_SCENES } from './journal';
 export { LAUNCH_SCENES } from './launch';
+export { PROGRAM_SCENES } from './program';
 export { SESSION_SCENES } from './session';
+export { SETTINGS_SCENES } from './settings';

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Day, Exercise, ProgramSlot } from '@/domain/model';
-import type { Database } from './database';
+import { requireRow, type Database } from './database';
 import { exercises, programSlots } from './schema';
 
 export type ProgramSlotDetail = ProgramSlot & { exercise: Exercise };
@@ -15,6 +15,14 @@ export function readProgramSlots(database: Database, day: Day): ProgramSlotDetai
     .orderBy(programSlots.position)
     .all()
     .map(({ slot, exercise }) => ({ ...slot, exercise }));
+}
+
+export function findProgramSlot(database: Database, slotId: string): ProgramSlot | undefined {
+  return database.select().from(programSlots).where(eq(programSlots.id, slotId)).get();
+}
+
+export function readProgramSlot(database: Database, slotId: string): ProgramSlot {
+  return requireRow(findProgramSlot(database, slotId), 'program_slots', slotId);
 }
 
 export function insertProgramSlot(database: Database, slot: ProgramSlot): void {

@@ -1,3 +1,12 @@
+import type { CloudDrive } from './CloudDrive';
+import type { DocumentExchange } from './DocumentExchange';
+import type { FeedbackComposer } from './FeedbackComposer';
+import type { ImageCache } from './ImageCache';
+import type { ImageViewer } from './ImageViewer';
+import type { PhotoPicker } from './PhotoPicker';
+import type { PhotoStore } from './PhotoStore';
+import type { RestNotifier } from './RestNotifier';
+import type { SnapshotStore } from './SnapshotStore';
 import type { SqlConnection } from './SqlConnection';
 
 export type Region = {
@@ -34,6 +43,19 @@ export type Services = {
   acquireWakeLock: () => () => void;
   appLifecycle: AppLifecycle;
   haptics: Haptics;
+  /** Resolves after the next frame, so that progress is painted between synchronous steps. */
+  waitForPaint: () => Promise<void>;
+  appVersion: string;
+  /** Null in a build without Google client ids. */
+  cloudDrive: CloudDrive | null;
+  documentExchange: DocumentExchange;
+  feedbackComposer: FeedbackComposer;
+  imageCache: ImageCache;
+  photoPicker: PhotoPicker;
+  photoStore: PhotoStore;
+  restNotifier: RestNotifier;
+  snapshotStore: SnapshotStore;
+  ImageViewer: ImageViewer;
   /** Records an error that the app has handled. */
   logError: (error: unknown) => void;
 };

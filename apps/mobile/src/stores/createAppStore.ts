@@ -1,5 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { ActiveSession, LocalDate, Settings } from '@/domain/model';
+import type { ActiveSession, Day, LocalDate, Settings } from '@/domain/model';
+
+export type ExercisePickerRequest = {
+  title: string;
+  /** Exercises of this day's category are listed first, and those in its program are marked. */
+  day?: Day;
+  /** Exercises that are listed but cannot be chosen. */
+  disabledIds?: string[];
+  /** Lists only these exercises, deleted ones included, and does not offer to create one. */
+  allowedIds?: string[];
+  /** Called after the picker closes. */
+  onSelect: (exerciseId: string) => void;
+};
 
 export type AppState = {
   /** Incremented after each committed transaction; readers query SQLite again when it changes. */
@@ -9,6 +21,8 @@ export type AppState = {
   /** Mirror of the active session, which includes the rest timer's deadline. */
   activeSession: ActiveSession | null;
   today: LocalDate;
+  /** The latest request. It holds a callback, which a route parameter cannot. */
+  exercisePickerRequest?: ExercisePickerRequest;
 };
 
 export type AppStore = StoreApi<AppState>;

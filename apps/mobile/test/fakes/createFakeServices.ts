@@ -2,7 +2,16 @@ import { v4 } from 'uuid';
 import type { Services } from '@/services/Services';
 import { createFakeAppLifecycle } from './createFakeAppLifecycle';
 import { createFakeHaptics } from './createFakeHaptics';
+import { createFakeCloudDrive } from './createFakeCloudDrive';
+import { createFakeDocumentExchange } from './createFakeDocumentExchange';
+import { createFakeFeedbackComposer } from './createFakeFeedbackComposer';
+import { createFakeImageCache } from './createFakeImageCache';
+import { createFakePhotoPicker } from './createFakePhotoPicker';
+import { createFakePhotoStore } from './createFakePhotoStore';
+import { createFakeRestNotifier } from './createFakeRestNotifier';
+import { createFakeSnapshotStore } from './createFakeSnapshotStore';
 import type { SqlJsConnection } from './createSqlJsConnection';
+import { FakeImageViewer } from './FakeImageViewer';
 
 /** Creates in-memory services, with their state exposed, for tests, tools and the preview. */
 export function createFakeServices(connection: SqlJsConnection) {
@@ -25,6 +34,17 @@ export function createFakeServices(connection: SqlJsConnection) {
     },
     openSqlConnection: () => connection,
     region: { languageTag: 'en-GB', regionCode: 'GB', firstWeekday: 1, uses24HourClock: true },
+    waitForPaint: () => Promise.resolve(),
+    appVersion: '1.0.0',
+    cloudDrive: createFakeCloudDrive(),
+    documentExchange: createFakeDocumentExchange(),
+    feedbackComposer: createFakeFeedbackComposer(),
+    imageCache: createFakeImageCache(),
+    photoPicker: createFakePhotoPicker(),
+    photoStore: createFakePhotoStore(),
+    restNotifier: createFakeRestNotifier(),
+    snapshotStore: createFakeSnapshotStore(),
+    ImageViewer: FakeImageViewer as Services['ImageViewer'],
   } satisfies Services;
 
   return { ...services, connection, loggedErrors, wakeLock };

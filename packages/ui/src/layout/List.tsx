@@ -34,7 +34,7 @@ export function ListCard({ children }: PropsWithChildren) {
   );
 }
 
-type ListRowProps = Omit<PressableProps, 'children' | 'className'> & {
+export type ListRowProps = Omit<PressableProps, 'children' | 'className'> & {
   title: string;
   caption?: string;
   /** The current value of a setting. */

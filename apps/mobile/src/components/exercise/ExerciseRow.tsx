@@ -1,10 +1,9 @@
-import { ListRow } from '@trisplit/ui';
-import type { ComponentProps } from 'react';
+import { ListRow, type ListRowProps } from '@trisplit/ui';
 import type { Exercise } from '@/domain/model';
 import { formatExerciseName } from '@/i18n/formatText';
 import { ExerciseThumbnail } from './ExerciseThumbnail';
 
-type ExerciseRowProps = Omit<ComponentProps<typeof ListRow>, 'title' | 'leading'> & {
+type ExerciseRowProps = Omit<ListRowProps, 'title' | 'leading'> & {
   exercise: Exercise;
 };
 

@@ -4,6 +4,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { StyleSheet, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 import type { Exercise } from '@/domain/model';
+import { useAppContext } from '@/hooks/useAppContext';
 import { DEMO_ASSETS } from './demoAssets';
 
 type ExerciseThumbnailProps = {
@@ -13,13 +14,15 @@ type ExerciseThumbnailProps = {
   hasBackground?: boolean;
 };
 
-/** A decorative still of the exercise, or a placeholder when it has none. */
+/** A decorative photo or demo still of the exercise, or a placeholder when it has none. */
 export function ExerciseThumbnail({
   exercise,
   size = 56,
   hasBackground = true,
 }: ExerciseThumbnailProps) {
   const still = exercise?.slug ? DEMO_ASSETS[exercise.slug]?.still : undefined;
+  const { photoStore } = useAppContext().services;
+  const source = exercise?.photoFileName ? photoStore.getUri(exercise.photoFileName) : still;
   return (
     <View
       aria-hidden
@@ -29,10 +32,10 @@ export function ExerciseThumbnail({
       )}
       style={{ width: size, height: size }}
     >
-      {still === undefined ? (
+      {source === undefined ? (
         <Icon icon={Dumbbell} size={size * 0.44} color="muted" strokeWidth={1.5} />
       ) : (
-        <Image source={still} contentFit="contain" style={StyleSheet.absoluteFill} />
+        <Image source={source} contentFit="cover" style={StyleSheet.absoluteFill} />
       )}
     </View>
   );

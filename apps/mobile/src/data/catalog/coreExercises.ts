@@ -9,8 +9,12 @@ export const CORE_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['abs'],
     secondaryMuscles: ['obliques'],
-    aliases: [],
-    instructionSteps: [],
+    aliases: ['Kneeling Cable Crunch'],
+    instructionSteps: [
+      'Kneel facing a high pulley and hold the rope beside your head.',
+      'Keep your hips still and curl your ribs toward them.',
+      'Uncurl slowly until your abs stretch.',
+    ],
     remoteImagePaths: [],
   },
   {
@@ -21,8 +25,12 @@ export const CORE_EXERCISES: CatalogEntry[] = [
     loadType: 'bodyweight',
     muscles: ['abs'],
     secondaryMuscles: ['obliques', 'forearms'],
-    aliases: [],
-    instructionSteps: [],
+    aliases: ['Hanging Straight Leg Raise'],
+    instructionSteps: [
+      'Hang from a bar with your legs together.',
+      'Lift your legs to hip height or above, curling your hips up.',
+      'Lower slowly without swinging.',
+    ],
     remoteImagePaths: ['hanging-leg-raise/frame-3.png', 'hanging-leg-raise/frame-1.png'],
   },
   {
@@ -33,8 +41,12 @@ export const CORE_EXERCISES: CatalogEntry[] = [
     loadType: 'bodyweight',
     muscles: ['abs'],
     secondaryMuscles: ['obliques'],
-    aliases: [],
-    instructionSteps: [],
+    aliases: ['Ab Crunch'],
+    instructionSteps: [
+      'Lie on your back with your knees bent and your feet flat.',
+      'Curl your shoulder blades off the floor without pulling on your neck.',
+      'Pause, then lower slowly.',
+    ],
     remoteImagePaths: ['crunch/frame-3.png', 'crunch/frame-1.png'],
   },
   {
@@ -45,8 +57,13 @@ export const CORE_EXERCISES: CatalogEntry[] = [
     loadType: 'bodyweight',
     muscles: ['abs'],
     secondaryMuscles: ['obliques', 'lats'],
-    aliases: [],
-    instructionSteps: [],
+    aliases: ['Ab Wheel', 'Ab Roller'],
+    instructionSteps: [
+      'Kneel with the wheel under your shoulders.',
+      'Tuck your hips and brace.',
+      'Roll forward as far as you can without your lower back sagging.',
+      'Pull the wheel back toward your knees.',
+    ],
     remoteImagePaths: [],
   },
 ];

@@ -1,4 +1,8 @@
 export const common = {
+  back: 'Back',
+  delete: 'Delete',
+  remove: 'Remove',
+  undo: 'Undo',
   cancel: 'Cancel',
   close: 'Close',
   dismiss: 'Dismiss',
@@ -10,7 +14,13 @@ export const common = {
   yesterday: 'yesterday',
   saveFailed:
     'That couldn’t be saved, so nothing changed. Check your phone’s storage and try again.',
-  tabs: { Home: 'Home' },
+  tabs: {
+    Home: 'Home',
+    Journal: 'Journal',
+    Charts: 'Charts',
+    Program: 'Program',
+    Settings: 'Settings',
+  },
   field: {
     integerRange: 'Enter a whole number from {{min}} to {{max}}',
     decimalRange: 'Enter a number from {{min}} to {{max}}, with up to two decimals',

@@ -1,13 +1,18 @@
 export const home = {
   title: 'Today',
   caption: '{{date}} · {{schedule}} split',
+  menu: 'Menu',
   badge: { nextUp: 'Next up', restDay: 'Rest day', inProgress: 'In progress' },
   muscles: {
     push: 'Chest, shoulders, triceps',
     pull: 'Back, rear delts, biceps',
     legs: 'Quads, glutes, hamstrings',
   },
-  action: { start: 'Start {{day}}', resume: 'Resume {{day}}' },
+  action: {
+    start: 'Start {{day}}',
+    resume: 'Resume {{day}}',
+    addExercises: 'Add exercises to {{day}}',
+  },
   exercises: 'Exercises',
   average: 'Average',
   lastDone: 'Last done',

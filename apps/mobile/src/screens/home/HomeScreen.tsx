@@ -5,7 +5,9 @@ import { getFollowingDays, getSuggestedDay, isRestDay } from '@/domain/schedule'
 import { useAppState } from '@/hooks/useAppState';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useQuery } from '@/hooks/useQuery';
+import { BackupReminder } from './components/BackupReminder';
 import { DayCard } from './components/DayCard';
+import { HomeMenu } from './components/HomeMenu';
 import { SetupCard } from './components/SetupCard';
 import { SuggestedDayCard } from './components/SuggestedDayCard';
 import { WeekCard } from './components/WeekCard';
@@ -28,9 +30,12 @@ export function HomeScreen() {
           date: formatDate(today, 'long'),
           schedule: t(`training.scheduleName.${schedule}`),
         })}
-      />
+      >
+        <HomeMenu />
+      </ScreenHeader>
       <ScreenContent>
         {!isSetupDismissed && !lastSession && <SetupCard />}
+        <BackupReminder />
         <SuggestedDayCard day={suggestedDay} isRestDay={isRestDay(schedule, lastSession, today)} />
         {getFollowingDays(suggestedDay).map((day) => (
           <DayCard key={day} day={day} />

@@ -1,3 +1,5 @@
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { readDayStatistics } from '@/data/dayStatistics';
 import { readProgramSlots } from '@/data/programSlots';
@@ -5,6 +7,7 @@ import type { Day } from '@/domain/model';
 import { useAppState } from '@/hooks/useAppState';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useQuery } from '@/hooks/useQuery';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { formatDuration } from '@/i18n/formatText';
 import { useOpenDay } from './useOpenDay';
 
@@ -12,12 +15,26 @@ import { useOpenDay } from './useOpenDay';
 export function useDayOverview(day: Day) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatter();
+  const navigation = useRootNavigation();
   const today = useAppState((state) => state.today);
   const isActive = useAppState((state) => state.activeSession?.day === day);
   const slots = useQuery(readProgramSlots, day);
   const { lastDate, averageDurationSec } = useQuery(readDayStatistics, day);
   const openDay = useOpenDay(day);
   const name = t(`training.day.${day}`);
+
+  const action =
+    slots.length === 0 && !isActive
+      ? {
+          icon: Plus,
+          label: t('home.action.addExercises', { day: name }),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Program', params: { day } }),
+        }
+      : {
+          icon: Play,
+          label: t(isActive ? 'home.action.resume' : 'home.action.start', { day: name }),
+          onPress: openDay,
+        };
 
   return {
     name,
@@ -26,7 +43,6 @@ export function useDayOverview(day: Day) {
     exerciseCount: slots.length,
     averageText: formatDuration(averageDurationSec),
     lastDateText: lastDate && formatRelativeDate(lastDate, today),
-    actionLabel: t(isActive ? 'home.action.resume' : 'home.action.start', { day: name }),
-    openDay,
+    action,
   };
 }

@@ -1,5 +1,4 @@
 import { Icon, PressableCard, Text, useIsNarrowScreen } from '@trisplit/ui';
-import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DAY_COLORS } from '@/components/dayColors';
@@ -25,9 +24,9 @@ export function DayCard({ day }: DayCardProps) {
 
   return (
     <PressableCard
-      aria-label={[overview.actionLabel, ...captions].join(', ')}
+      aria-label={[overview.action.label, ...captions].join(', ')}
       className="flex-row items-center gap-3 p-3 pr-4"
-      onPress={overview.openDay}
+      onPress={overview.action.onPress}
     >
       <ExerciseThumbnail exercise={overview.firstExercise} size={72} />
       <View className="flex-1">
@@ -42,7 +41,7 @@ export function DayCard({ day }: DayCardProps) {
       </View>
       {!isNarrowScreen && (
         <View className="size-11 items-center justify-center rounded-full bg-surface-secondary">
-          <Icon icon={Play} size={18} />
+          <Icon icon={overview.action.icon} size={18} />
         </View>
       )}
     </PressableCard>

@@ -1,5 +1,4 @@
 import { Badge, Button, InverseCard, Pressable, Text } from '@trisplit/ui';
-import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -41,7 +40,7 @@ export function SuggestedDayCard({ day, isRestDay }: SuggestedDayCardProps) {
         role="none"
         tabIndex={-1}
         className="px-5 pt-5 pb-4"
-        onPress={overview.openDay}
+        onPress={overview.action.onPress}
       >
         <View className="flex-row">
           <View className="flex-1 items-start pb-3">
@@ -75,10 +74,10 @@ export function SuggestedDayCard({ day, isRestDay }: SuggestedDayCardProps) {
         </View>
       </Pressable>
       <Button
-        icon={Play}
-        label={overview.actionLabel}
+        icon={overview.action.icon}
+        label={overview.action.label}
         className="mx-5 mb-5"
-        onPress={overview.openDay}
+        onPress={overview.action.onPress}
       />
     </InverseCard>
   );

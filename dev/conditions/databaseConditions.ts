@@ -1,11 +1,7 @@
-import type { createFakeServices } from '@test/fakes/createFakeServices';
 import { DATABASE_VERSION, NewerDatabaseError } from '@/data/migrateDatabase';
-import { getByName } from '../getByName';
+import type { Conditions } from './Conditions';
 
-type FakeServices = ReturnType<typeof createFakeServices>;
-
-/** Device conditions by the value of the `condition` query parameter. They change no stored data. */
-const CONDITIONS: Record<string, (services: FakeServices) => void> = {
+export const DATABASE_CONDITIONS: Conditions = {
   'database-newer'(services) {
     services.openSqlConnection = () => {
       throw new NewerDatabaseError(DATABASE_VERSION + 1);
@@ -25,7 +21,3 @@ const CONDITIONS: Record<string, (services: FakeServices) => void> = {
     };
   },
 };
-
-export function applyConditions(services: FakeServices, names: string[]): void {
-  for (const name of names) getByName(CONDITIONS, name, 'condition')(services);
-}

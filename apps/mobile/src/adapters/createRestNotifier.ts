@@ -1,0 +1,5 @@
+import type { RestNotifier } from '@/services/RestNotifier';
+
+export function createRestNotifier(): RestNotifier {
+  throw new Error('RestNotifier has no adapter');
+}

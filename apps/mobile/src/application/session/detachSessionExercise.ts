@@ -1,0 +1,22 @@
+import type { Database } from '@/data/database';
+import { deleteSessionExercise, updateSessionExercise } from '@/data/sessionExercises';
+import { reindexSetEntries } from '@/data/setEntries';
+import type { SessionExerciseDetail } from '@/domain/model';
+
+/** Drops an exercise's pending sets and its link to a slot. Without a logged set it is deleted. */
+export function detachSessionExercise(
+  database: Database,
+  { id, workingSets, warmupSets }: SessionExerciseDetail,
+): void {
+  if (workingSets.length === 0 && warmupSets.length === 0) {
+    deleteSessionExercise(database, id);
+    return;
+  }
+  reindexSetEntries(database, workingSets);
+  updateSessionExercise(database, id, {
+    slotId: null,
+    isTodayOnly: false,
+    sets: workingSets.length,
+    addedSetCount: 0,
+  });
+}

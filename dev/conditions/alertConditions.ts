@@ -1,0 +1,3 @@
+import type { Conditions } from './Conditions';
+
+export const ALERT_CONDITIONS: Conditions = {};

@@ -1,0 +1,3 @@
+import type { Scenarios } from './Scenario';
+
+export const JOURNAL_SCENARIOS: Scenarios = {};

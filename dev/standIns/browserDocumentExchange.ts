@@ -1,0 +1,16 @@
+import type { DocumentExchange } from '@/services/DocumentExchange';
+import { pickBrowserFile } from './pickBrowserFile';
+
+/** Picks with the browser's file chooser, and shares by downloading. */
+export const browserDocumentExchange: DocumentExchange = {
+  async pickDocument() {
+    const file = await pickBrowserFile('*/*');
+    return file && { name: file.name, byteCount: file.size, readText: () => file.text() };
+  },
+  shareDocument({ name, mimeType, text }) {
+    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    URL.revokeObjectURL(href);
+    return Promise.resolve();
+  },
+};

@@ -1,0 +1,3 @@
+import type { FakeServices } from '../conditions/Conditions';
+
+export const installImageStandIns: (services: FakeServices) => void = () => undefined;

@@ -1,0 +1,4 @@
+import type { FakeServices } from '../conditions/Conditions';
+
+export const installPhotoStandIns: (services: FakeServices) => Promise<void> = () =>
+  Promise.resolve();
