@@ -14,6 +14,11 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return moment.utc(date).add(dayCount, 'days').format(LOCAL_DATE_FORMAT);
 }
 
+/** Adds calendar months. A day that the resulting month lacks becomes its last day. */
+export function addMonths(date: LocalDate, monthCount: number): LocalDate {
+  return moment.utc(date).add(monthCount, 'months').format(LOCAL_DATE_FORMAT);
+}
+
 export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number {
   return moment.utc(toDate).diff(moment.utc(fromDate), 'days');
 }

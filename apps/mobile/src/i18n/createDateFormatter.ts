@@ -11,6 +11,18 @@ const DATE_STYLES = {
   medium: { weekday: 'short', day: 'numeric', month: 'short' },
   /** 22 Jan 2027 */
   withYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** 22 Jan */
+  dayMonth: { day: 'numeric', month: 'short' },
+  /** January */
+  month: { month: 'long' },
+  /** Jan */
+  shortMonth: { month: 'short' },
+  /** January 2027 */
+  monthYear: { month: 'long', year: 'numeric' },
+  /** Jan 2027 */
+  shortMonthYear: { month: 'short', year: 'numeric' },
+  /** 2027 */
+  year: { year: 'numeric' },
   /** F */
   weekdayInitial: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
