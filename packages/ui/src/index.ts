@@ -3,6 +3,7 @@ export { Chip } from './controls/Chip';
 export { LongPressable } from './controls/LongPressable';
 export { OptionList } from './controls/OptionList';
 export { Pressable } from './controls/Pressable';
+export { SearchField } from './controls/SearchField';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { SwitchRow } from './controls/SwitchRow';
 export { TextField, type TextFieldProps } from './controls/TextField';

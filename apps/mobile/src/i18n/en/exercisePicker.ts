@@ -1,1 +1,25 @@
-export const exercisePicker = {} as const;
+export const exercisePicker = {
+  search: 'Search exercises',
+  clearSearch: 'Clear search',
+  create: 'New exercise',
+  createOwn: 'Create your own exercise',
+  createNamed: 'Create “{{name}}”',
+  seeDemo: 'See the demo of {{exercise}}',
+  seeDetails: 'See the details of {{exercise}}',
+  inDay: 'In {{day}}',
+  custom: 'Custom',
+  filter: {
+    muscle: 'Muscle',
+    allMuscles: 'All muscles',
+    equipment: 'Equipment',
+    allEquipment: 'All equipment',
+    label: '{{filter}}: {{value}}',
+    clear: 'Clear filters',
+  },
+  empty: {
+    title: 'No exercise found',
+    createMessage: 'Try another name, or add it as your own exercise.',
+    filterMessage: 'Nothing matches these filters.',
+    searchMessage: 'Try another name.',
+  },
+} as const;
