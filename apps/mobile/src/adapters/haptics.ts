@@ -9,7 +9,7 @@ import type { Haptics } from '@/services/Services';
 import { logError } from './logError';
 
 /** Alternating pause and vibration durations. */
-const REST_VIBRATION_PATTERN_MS = [0, 400, 200, 400];
+export const REST_VIBRATION_PATTERN_MS = [0, 400, 200, 400];
 
 export const haptics: Haptics = {
   playImpact() {

@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useThemeColor } from '@trisplit/ui';
 import { useMemo } from 'react';
@@ -15,6 +19,7 @@ import { SessionScreen } from '@/screens/session/SessionScreen';
 import { SummaryScreen } from '@/screens/summary/SummaryScreen';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useRestAlerts } from './useRestAlerts';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -30,8 +35,12 @@ export function RootNavigator() {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
   );
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  useRestAlerts(navigationRef);
+
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={theme}
       initialState={store.getState().activeSession ? RESUMED_SESSION_STATE : undefined}
     >

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ActiveSession, Day, LocalDate, Settings } from '@/domain/model';
+import type { AlertPermissionName, AlertPermissions } from '@/services/RestNotifier';
 
 export type ExercisePickerRequest = {
   title: string;
@@ -23,6 +24,13 @@ export type AppState = {
   today: LocalDate;
   /** The latest request. It holds a callback, which a route parameter cannot. */
   exercisePickerRequest?: ExercisePickerRequest;
+  /** Undefined until the system has reported them. */
+  alertPermissions?: AlertPermissions;
+  /** The deadline of the last rest that needs no further alert. */
+  alertedDeadlineMs?: number;
+  dismissedAlertBanner?: { sessionId: string; permissionName: AlertPermissionName };
+  /** The text of the feedback form, which outlives its screen. */
+  feedbackDraft?: string;
 };
 
 export type AppStore = StoreApi<AppState>;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addFinishedSession, BENCH_PRESS, buildSets, configureSlot } from '@test/builders';
-import { getButton, pressButton, renderApp } from '@test/renderApp';
+import { getButton, pressButton, pressControl, renderApp } from '@test/renderApp';
 
 it('acceptance 1: a fresh install shows three days with the seeded exercises', async () => {
   await renderApp();
@@ -29,6 +29,19 @@ it('acceptance 4: + weight raises 60 kg to 62.5 kg', async () => {
   await pressButton(/^Increase weight of Bench Press/);
 
   expect(getButton(/^Edit weight/)).toHaveTextContent('62.5 kg');
+});
+
+it('acceptance 4: switching the unit to lb shows the raised weight as 138 lb', async () => {
+  await renderApp((context) => configureSlot(context, { weightKg: 60 }));
+  await pressButton(/^Start Push/);
+  await pressButton(/^Increase weight of Bench Press/);
+  await pressButton('Minimize workout');
+  await pressControl('tab', 'Settings');
+
+  await pressControl('radio', 'lb');
+
+  await pressButton(/^Open workout/);
+  expect(getButton(/^Edit weight/)).toHaveTextContent('138 lb');
 });
 
 it('acceptance 6: a session shows the previous reps', async () => {

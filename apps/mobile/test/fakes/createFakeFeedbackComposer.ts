@@ -1,3 +1,13 @@
+import type { FeedbackMessage, FeedbackOutcome } from '@/services/FeedbackComposer';
+
 export function createFakeFeedbackComposer() {
-  return {};
+  const composer = {
+    outcome: 'unknown' as FeedbackOutcome,
+    messages: [] as FeedbackMessage[],
+    async composeMessage(message: FeedbackMessage): Promise<FeedbackOutcome> {
+      composer.messages.push(message);
+      return composer.outcome;
+    },
+  };
+  return composer;
 }

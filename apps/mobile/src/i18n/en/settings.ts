@@ -1,1 +1,54 @@
-export const settings = {} as const;
+export const settings = {
+  caption: 'Your data stays on this phone',
+  section: {
+    training: 'Training',
+    restTimer: 'Rest timer',
+    data: 'Your data',
+    alerts: 'Rest alerts',
+    app: 'App',
+  },
+  schedule: {
+    caption: 'Sets “Next up” and your week’s plan',
+    cycle: {
+      three: 'Push, Pull, Legs once a week, with a day off between them',
+      five: 'Push, Pull, Rest, Legs, Rest',
+      six: 'Push, Pull, Legs, Push, Pull, Legs, Rest',
+    },
+  },
+  increment: {
+    title: 'Default increment',
+    caption: 'What one tap on + adds, unless an exercise has its own increment',
+    field: 'Increment',
+  },
+  rest: {
+    title: { hypertrophy: 'Hypertrophy rest', power: 'Power rest' },
+    caption: {
+      hypertrophy: 'Between sets that build size',
+      power: 'Between heavy sets of few reps',
+    },
+    field: 'Seconds',
+    unit: 's',
+    step: '{{count}} seconds',
+    hint: '{{clock}} on the timer',
+  },
+  presets: 'Common values',
+  vibration: 'Vibration',
+  vibrationCaptionIos: 'Comes with a sound when the phone is locked and not on silent',
+  light: 'Light signal',
+  lightCaption: 'Needs an Android phone with an LED',
+  importWorkouts: 'Import workouts',
+  permission: {
+    on: 'On',
+    off: 'Off',
+    notifications: 'Notifications',
+    notificationsOn: 'Alerts reach a locked phone',
+    notificationsOff: 'Alerts only work in the app',
+    exactAlarms: 'Alarms & reminders',
+    exactAlarmsOn: 'Alerts come on time',
+    exactAlarmsOff: 'Alerts may be late',
+  },
+  sendTestAlert: 'Send a test alert',
+  appearance: 'Appearance',
+  colorScheme: { system: 'System', light: 'Light', dark: 'Dark' },
+  aboutCaption: 'Feedback, privacy and credits',
+} as const;

@@ -1,10 +1,59 @@
-import { Screen } from '@trisplit/ui';
+import { InverseCard, ListCard, ListRow, Screen, ScreenContent, Section, Text } from '@trisplit/ui';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import ImageDown from 'lucide-react-native/icons/image-down';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/BackHeader';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { CreditsSection } from './components/CreditsSection';
+
+const PRIVACY_TOPICS = [
+  { key: 'backups', icon: CloudUpload },
+  { key: 'drawings', icon: ImageDown },
+  { key: 'sharing', icon: Share },
+] as const;
 
 export function AboutScreen() {
+  const { t } = useTranslation();
+  const { services } = useAppContext();
+  const navigation = useRootNavigation();
   return (
     <Screen>
-      <BackHeader title="About" />
+      <BackHeader title={t('about.title')} />
+      <ScreenContent hasBottomInset>
+        <InverseCard>
+          <Text variant="display">{t('about.appName')}</Text>
+          <Text variant="captionStrong" color="accent-text">
+            {t('about.version', { version: services.appVersion })}
+          </Text>
+          <Text color="muted" className="pt-3">
+            {t('about.summary')}
+          </Text>
+        </InverseCard>
+        <ListCard>
+          <ListRow
+            icon={MessageSquare}
+            title={t('about.feedback.open')}
+            caption={t('about.feedback.caption')}
+            onPress={() => navigation.navigate('Feedback')}
+          />
+        </ListCard>
+        <Section title={t('about.privacy.title')}>
+          <ListCard>
+            {PRIVACY_TOPICS.map(({ key, icon }) => (
+              <ListRow
+                key={key}
+                icon={icon}
+                title={t(`about.privacy.${key}.title`)}
+                caption={t(`about.privacy.${key}.caption`)}
+              />
+            ))}
+          </ListCard>
+        </Section>
+        <CreditsSection />
+      </ScreenContent>
     </Screen>
   );
 }

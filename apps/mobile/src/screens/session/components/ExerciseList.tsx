@@ -1,5 +1,5 @@
 import { Button, useBottomInset } from '@trisplit/ui';
-import { useRef, type ComponentRef } from 'react';
+import { Fragment, useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { useEndSession } from '../useEndSession';
 import { CollapsedExerciseCard } from './CollapsedExerciseCard';
 import { ExpandedExerciseCard } from './ExpandedExerciseCard';
 import { RepCorrectionRow } from './RepCorrectionRow';
+import { RestAlertBanner } from './RestAlertBanner';
 
 /** Space kept above the expanded card when it fits: a collapsed card with its correction row. */
 const PRECEDING_CARD_HEIGHT = 170;
@@ -57,13 +58,13 @@ export function ExerciseList({ session, expandedId, bottomInset, onExpand }: Exe
             <RepCorrectionRow entry={lastSet} />
           );
           return id === expandedId ? (
-            <ExpandedExerciseCard
-              key={id}
-              activeExercise={activeExercise}
-              onLayout={scrollToExpandedCard}
-            >
-              {correctionRow}
-            </ExpandedExerciseCard>
+            <Fragment key={id}>
+              <ExpandedExerciseCard activeExercise={activeExercise} onLayout={scrollToExpandedCard}>
+                {correctionRow}
+              </ExpandedExerciseCard>
+              {/* Below the card, the banner neither moves nor covers the set chips. */}
+              <RestAlertBanner />
+            </Fragment>
           ) : (
             <CollapsedExerciseCard
               key={id}

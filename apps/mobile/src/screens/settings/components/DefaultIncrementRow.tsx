@@ -1,0 +1,74 @@
+import { Button, ListRow, Sheet } from '@trisplit/ui';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NumberField } from '@/components/fields/NumberField';
+import { INCREMENT_KG_RANGE } from '@/domain/limits';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useWeightField } from '@/hooks/useWeightField';
+import { useSetting } from '../useSetting';
+import { PresetChips } from './PresetChips';
+
+const PRESETS_BY_UNIT = { kg: [1, 1.25, 2.5, 5], lb: [1, 2.5, 5, 10] };
+const STEP_BY_UNIT = { kg: 0.25, lb: 0.5 };
+
+type DefaultIncrementFormProps = {
+  initialIncrementKg: number;
+  onSave: (incrementKg: number) => void;
+};
+
+function DefaultIncrementForm({ initialIncrementKg, onSave }: DefaultIncrementFormProps) {
+  const { t } = useTranslation();
+  const { unit, formatNumber } = useFormatter();
+  const field = useWeightField(initialIncrementKg, INCREMENT_KG_RANGE);
+  const formatAmount = (value: number) => `${formatNumber(value)} ${unit}`;
+
+  function saveIncrement() {
+    const incrementKg = field.validateWeightKg();
+    if (incrementKg !== null) onSave(incrementKg);
+  }
+
+  return (
+    <>
+      <NumberField
+        label={t('settings.increment.field')}
+        inputMode="decimal"
+        field={field}
+        step={{ value: STEP_BY_UNIT[unit], label: formatAmount(STEP_BY_UNIT[unit]) }}
+        onSubmitEditing={saveIncrement}
+      />
+      <PresetChips field={field} values={PRESETS_BY_UNIT[unit]} formatLabel={formatAmount} />
+      <Button label={t('common.save')} onPress={saveIncrement} />
+    </>
+  );
+}
+
+export function DefaultIncrementRow() {
+  const { t } = useTranslation();
+  const { formatExactWeight } = useFormatter();
+  const [incrementKg, saveIncrementKg] = useSetting('defaultIncrementKg');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+  const title = t('settings.increment.title');
+  return (
+    <>
+      <ListRow
+        icon={TrendingUp}
+        title={title}
+        value={formatExactWeight(incrementKg)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <Sheet
+        isOpen={isSheetOpen}
+        title={title}
+        caption={t('settings.increment.caption')}
+        onClose={closeSheet}
+      >
+        <DefaultIncrementForm
+          initialIncrementKg={incrementKg}
+          onSave={(newIncrementKg) => saveIncrementKg(newIncrementKg) && closeSheet()}
+        />
+      </Sheet>
+    </>
+  );
+}
