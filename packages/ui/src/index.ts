@@ -1,5 +1,6 @@
 export { Button, IconButton } from './controls/Button';
 export { Chip } from './controls/Chip';
+export { DragHandle } from './controls/DragHandle';
 export { LongPressable } from './controls/LongPressable';
 export { OptionList } from './controls/OptionList';
 export { Pressable } from './controls/Pressable';

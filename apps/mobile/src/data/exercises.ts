@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { count, eq } from 'drizzle-orm';
 import type { Exercise } from '@/domain/model';
 import { requireRow, type Database } from './database';
-import { exercises } from './schema';
+import { exercises, setEntries } from './schema';
 
 export function readExercise(database: Database, exerciseId: string): Exercise {
   const row = database.select().from(exercises).where(eq(exercises.id, exerciseId)).get();
@@ -23,4 +23,14 @@ export function updateExercise(
   changes: Partial<Exercise>,
 ): void {
   database.update(exercises).set(changes).where(eq(exercises.id, exerciseId)).run();
+}
+
+/** Counts the logged sets of `exerciseId`, including warm-up sets and those of the active session. */
+export function countExerciseSets(database: Database, exerciseId: string): number {
+  const row = database
+    .select({ setCount: count() })
+    .from(setEntries)
+    .where(eq(setEntries.exerciseId, exerciseId))
+    .get();
+  return row?.setCount ?? 0;
 }

@@ -36,3 +36,14 @@ export function updateProgramSlot(
 ): void {
   database.update(programSlots).set(changes).where(eq(programSlots.id, slotId)).run();
 }
+
+export function deleteProgramSlot(database: Database, slotId: string): void {
+  database.delete(programSlots).where(eq(programSlots.id, slotId)).run();
+}
+
+/** Sets the position of each of `orderedSlots` to its index. */
+export function reindexProgramSlots(database: Database, orderedSlots: ProgramSlot[]): void {
+  orderedSlots.forEach((slot, position) => {
+    if (slot.position !== position) updateProgramSlot(database, slot.id, { position });
+  });
+}
