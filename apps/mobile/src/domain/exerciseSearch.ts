@@ -22,9 +22,9 @@ function getSearchWords(text: string): string[] {
   return getNameWords(text).map((word) => ABBREVIATIONS.get(word) ?? word);
 }
 
-/** `curls` → `curl`. The result is matched as a prefix, so `press` → `pres` loses no match. */
+/** `curls` → `curl`, `crunches` → `crunch`. The result is a prefix of `word`, so it loses no match. */
 function removePluralSuffix(word: string): string {
-  return word.length > 3 ? word.replace(/s$/, '') : word;
+  return word.replace(/(ch|sh|ss)es$/, '$1').replace(/(.[^s])s$/, '$1');
 }
 
 /** `keywords` is further text under which the exercise is found, such as its muscles. */
