@@ -1,9 +1,15 @@
-import { Text, type TextColor } from '@trisplit/ui';
+import { Text } from '@trisplit/ui';
 import moment from 'moment';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 import type { Day, LocalDate } from '@/domain/model';
 import { DAY_COLORS } from './dayColors';
+
+const EMPTY_CIRCLE_STYLES = {
+  plain: { className: '', color: 'foreground' },
+  muted: { className: '', color: 'muted' },
+  filled: { className: 'bg-foreground/12', color: 'foreground' },
+} as const;
 
 type DateMarkerProps = {
   date: LocalDate;
@@ -11,8 +17,8 @@ type DateMarkerProps = {
   days: Day[];
   isPlanned?: boolean;
   hasRing?: boolean;
-  /** The colour of the number when `days` is empty. */
-  emptyColor?: TextColor;
+  /** The style of the circle when `days` is empty. */
+  emptyVariant?: keyof typeof EMPTY_CIRCLE_STYLES;
 };
 
 function getCircleStyle(day: Day, isPlanned: boolean) {
@@ -28,10 +34,12 @@ export function DateMarker({
   days,
   isPlanned = false,
   hasRing = false,
-  emptyColor = 'foreground',
+  emptyVariant = 'plain',
 }: DateMarkerProps) {
   const [firstDay, ...otherDays] = days;
-  const circleStyle = firstDay && getCircleStyle(firstDay, isPlanned);
+  const circleStyle = firstDay
+    ? getCircleStyle(firstDay, isPlanned)
+    : EMPTY_CIRCLE_STYLES[emptyVariant];
   return (
     <View
       className={twJoin(
@@ -40,16 +48,9 @@ export function DateMarker({
       )}
     >
       <View
-        className={twJoin(
-          'flex-1 items-center justify-center rounded-full',
-          circleStyle?.className,
-        )}
+        className={twJoin('flex-1 items-center justify-center rounded-full', circleStyle.className)}
       >
-        <Text
-          variant="control"
-          color={circleStyle?.color ?? emptyColor}
-          maxFontSizeMultiplier={1.2}
-        >
+        <Text variant="control" color={circleStyle.color} maxFontSizeMultiplier={1.2}>
           {moment.utc(date).date()}
         </Text>
       </View>

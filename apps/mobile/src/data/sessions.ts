@@ -22,3 +22,8 @@ export function updateSession(
 ): void {
   database.update(sessions).set(changes).where(eq(sessions.id, sessionId)).run();
 }
+
+/** Deletes the session and, by cascade, its exercises and sets. */
+export function deleteSession(database: Database, sessionId: string): void {
+  database.delete(sessions).where(eq(sessions.id, sessionId)).run();
+}

@@ -4,6 +4,7 @@ import type { LocalDate } from './model';
 
 const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 
 /** Returns the calendar date of `time` in the device's current time zone. */
 export function getLocalDate(time: Date): LocalDate {
@@ -17,6 +18,14 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 /** Adds calendar months. A day that the resulting month lacks becomes its last day. */
 export function addMonths(date: LocalDate, monthCount: number): LocalDate {
   return moment.utc(date).add(monthCount, 'months').format(LOCAL_DATE_FORMAT);
+}
+
+export function getMonthStart(date: LocalDate): LocalDate {
+  return moment.utc(date).startOf('month').format(LOCAL_DATE_FORMAT);
+}
+
+export function getYearStart(date: LocalDate): LocalDate {
+  return moment.utc(date).startOf('year').format(LOCAL_DATE_FORMAT);
 }
 
 export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number {

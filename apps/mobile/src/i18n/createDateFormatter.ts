@@ -5,6 +5,8 @@ import type { Region } from '@/services/Services';
 import { i18n } from './i18n';
 
 const DATE_STYLES = {
+  /** Fri, 22 Jan 2027 */
+  mediumWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   /** Friday 22 January */
   long: { weekday: 'long', day: 'numeric', month: 'long' },
   /** Fri 22 Jan */
