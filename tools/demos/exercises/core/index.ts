@@ -1,0 +1,6 @@
+import type { DemosBySlug } from '../../Demo';
+import { CRUNCH_DEMOS } from './crunches';
+
+export const CORE_DEMOS: DemosBySlug = {
+  ...CRUNCH_DEMOS,
+};
