@@ -64,6 +64,10 @@ export const PROGRAM_SCENES: Scenes = {
     prepare: (page) => openProgram(page, 'Alternatives for Bench Press'),
     expectedText: 'Machine Chest Press',
   },
+  'program-last-expanded': {
+    prepare: (page) => openProgram(page, 'Alternatives for Overhead Cable Extension'),
+    expectedText: 'Skull Crusher',
+  },
   'program-drag': { prepare: (page) => dragBenchPress(page, 115), expectedText: 'Bench Press' },
   'program-reordered': {
     async prepare(page) {

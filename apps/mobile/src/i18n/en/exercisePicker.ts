@@ -18,7 +18,7 @@ export const exercisePicker = {
   },
   empty: {
     title: 'No exercise found',
-    createMessage: 'Try another name, or add it as your own exercise.',
+    createMessage: 'Try another name, or create it.',
     filterMessage: 'Nothing matches these filters.',
     searchMessage: 'Try another name.',
   },

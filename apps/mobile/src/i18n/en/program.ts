@@ -15,7 +15,7 @@ export const program = {
   alternatives: {
     title: 'Alternatives',
     toggle: 'Alternatives for {{exercise}}',
-    empty: 'None yet. Add one for when the equipment is taken.',
+    empty: 'None yet. Add one for busy gym days.',
     add: 'Add alternative',
     remove: 'Remove alternative {{exercise}}',
     swap: 'Swap to {{exercise}}',

@@ -1,14 +1,15 @@
 import { IconButton, Screen, SearchField, Text, useBottomInset } from '@trisplit/ui';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, SectionList, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { BackHeader } from '@/components/BackHeader';
 import type { Database } from '@/data/database';
 import { readProgramSlots } from '@/data/programSlots';
+import { getNameKey } from '@/domain/exerciseName';
 import { NO_FILTERS } from '@/domain/exerciseSearch';
-import type { Day } from '@/domain/model';
+import type { Day, Exercise } from '@/domain/model';
 import { useExercisePickerRequest } from '@/hooks/useExercisePicker';
 import { useQuery } from '@/hooks/useQuery';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -16,7 +17,7 @@ import { CreateExerciseCard } from './components/CreateExerciseCard';
 import { FilterBar } from './components/FilterBar';
 import { NoResults } from './components/NoResults';
 import { PickerRow } from './components/PickerRow';
-import { useExerciseSections } from './useExerciseSections';
+import { useExerciseSections, type ExerciseSection } from './useExerciseSections';
 
 /** The number of viewport heights that the list keeps mounted. */
 const WINDOW_SIZE = 5;
@@ -35,6 +36,12 @@ export function ExercisePickerScreen() {
   const sections = useExerciseSections(request, query, filters);
   const dayExerciseIds = useQuery(readDayExerciseIds, request.day);
   const paddingBottom = useKeyboardState((state) => state.height) + useBottomInset();
+  const listRef = useRef<SectionList<Exercise, ExerciseSection>>(null);
+
+  // A new search starts at its best match, not at the previous scroll offset.
+  useEffect(() => {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [query, filters]);
 
   const selectExercise = useCallback(
     (exerciseId: string) => {
@@ -50,7 +57,8 @@ export function ExercisePickerScreen() {
   const openForm = () => navigation.navigate('ExerciseForm', { initialName: query });
   const canCreate = request.allowedIds === undefined;
   const createCard = canCreate ? <CreateExerciseCard name={query} onPress={openForm} /> : undefined;
-  const hasResults = sections.length > 0;
+  const bestMatch = sections[0]?.data[0];
+  const isExactMatch = bestMatch && getNameKey(bestMatch.name) === getNameKey(query);
 
   return (
     <Screen>
@@ -74,8 +82,7 @@ export function ExercisePickerScreen() {
         <FilterBar filters={filters} onChange={setFilters} />
       </View>
       <SectionList
-        // A new search starts at its best match, not at the previous scroll offset.
-        key={JSON.stringify([query, filters])}
+        ref={listRef}
         sections={sections}
         windowSize={WINDOW_SIZE}
         stickySectionHeadersEnabled={false}
@@ -98,8 +105,8 @@ export function ExercisePickerScreen() {
           />
         )}
         // Without results the card comes first, where the keyboard cannot cover it.
-        ListHeaderComponent={hasResults ? undefined : createCard}
-        ListFooterComponent={hasResults ? createCard : undefined}
+        ListHeaderComponent={bestMatch ? undefined : createCard}
+        ListFooterComponent={bestMatch && !isExactMatch ? createCard : undefined}
         ListEmptyComponent={
           <NoResults
             hasFilters={filters.muscle !== null || filters.equipment !== null}

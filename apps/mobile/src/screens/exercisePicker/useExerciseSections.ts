@@ -13,7 +13,7 @@ import { useQuery } from '@/hooks/useQuery';
 import type { ExercisePickerRequest } from '@/stores/createAppStore';
 import { describeExercise } from './describeExercise';
 
-type ExerciseSection = { key: string; title: string; data: Exercise[] };
+export type ExerciseSection = { key: string; title: string; data: Exercise[] };
 
 /** Returns the listed exercises ordered by category, that of `day` first, and then by name. */
 function readSearchEntries(

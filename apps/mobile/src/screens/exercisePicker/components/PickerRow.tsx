@@ -11,6 +11,8 @@ import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { formatExerciseName } from '@/i18n/formatText';
 import { describeExercise } from '../describeExercise';
 
+const CONTENT_CLASSES = 'flex-1 flex-row items-center gap-3 py-2';
+
 type PickerRowProps = {
   exercise: Exercise;
   /** The requested day, when its program contains the exercise. */
@@ -33,6 +35,27 @@ export const PickerRow = memo(function PickerRow({
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const name = formatExerciseName(exercise);
+  const content = (
+    <>
+      {' '}
+      <View className={twJoin(isDisabled && 'opacity-40')}>
+        <ExerciseThumbnail exercise={exercise} size={52} />
+      </View>
+      <View className="flex-1">
+        <Text variant="label" color={isDisabled ? 'muted' : 'foreground'}>
+          {name}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {containingDay && (
+            <Text variant="captionStrong" color="accent-text">
+              {`${t('exercisePicker.inDay', { day: t(`training.day.${containingDay}`) })} · `}
+            </Text>
+          )}
+          {describeExercise(exercise)}
+        </Text>
+      </View>
+    </>
+  );
   return (
     <View
       className={twJoin(
@@ -43,24 +66,16 @@ export const PickerRow = memo(function PickerRow({
     >
       {!isFirst && <Separator />}
       <View className="flex-row items-center">
-        <Pressable
-          disabled={isDisabled}
-          className="flex-1 flex-row items-center gap-3 py-2"
-          onPress={() => onSelect(exercise.id)}
-        >
-          <ExerciseThumbnail exercise={exercise} size={52} />
-          <View className="flex-1">
-            <Text variant="label">{name}</Text>
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {containingDay && (
-                <Text variant="captionStrong" color="accent-text">
-                  {`${t('exercisePicker.inDay', { day: t(`training.day.${containingDay}`) })} · `}
-                </Text>
-              )}
-              {describeExercise(exercise)}
-            </Text>
+        {isDisabled ? (
+          // A disabled Pressable would also dim the caption that explains why the row is disabled.
+          <View accessible role="button" aria-disabled className={CONTENT_CLASSES}>
+            {content}
           </View>
-        </Pressable>
+        ) : (
+          <Pressable className={CONTENT_CLASSES} onPress={() => onSelect(exercise.id)}>
+            {content}
+          </Pressable>
+        )}
         <IconButton
           icon={exercise.isCustom ? Info : CirclePlay}
           variant="ghost"

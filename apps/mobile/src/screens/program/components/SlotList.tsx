@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type FlatList } from 'react-native';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
@@ -13,6 +13,8 @@ import { SlotCard } from './SlotCard';
 
 /** Replaces the library's translucent dragged cell, through which other cards' text would show. */
 const CELL_ANIMATIONS = { opacity: 1 };
+/** The list must have measured an expanded card before it can scroll to the card's end. */
+const SCROLL_DELAY_MS = 100;
 
 type SlotListProps = { day: Day; slots: ProgramSlotDetail[] };
 
@@ -45,6 +47,16 @@ export function SlotList({ day, slots }: SlotListProps) {
     }
   }
 
+  const scrollToExpandedSlot = useEffectEvent(() => {
+    const index = slots.findIndex((slot) => slot.id === expandedSlotId);
+    if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 1 });
+  });
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => scrollToExpandedSlot(), SCROLL_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [expandedSlotId]);
+
   function scrollToAppendedSlot(_contentWidth: number, contentHeight: number) {
     const previousSlots = measuredSlotsRef.current;
     measuredSlotsRef.current = slots;
@@ -74,6 +86,7 @@ export function SlotList({ day, slots }: SlotListProps) {
       shouldUpdateActiveItem
       showsVerticalScrollIndicator={false}
       onContentSizeChange={scrollToAppendedSlot}
+      onScrollToIndexFailed={() => listRef.current?.scrollToEnd()}
       onDragStart={playDragImpact}
       onIndexChange={playDragImpact}
       onReorder={reorderSlots}
