@@ -284,7 +284,7 @@ export const LEGS_EXERCISES: CatalogEntry[] = [
     loadType: 'bodyweight',
     muscles: ['lowerBack', 'glutes'],
     secondaryMuscles: ['hamstrings'],
-    aliases: ['Hyperextension'],
+    aliases: ['Hyperextension', 'Back Extension (Hyperextension)'],
     instructionSteps: [
       'Set the pad just below your hips and brace your heels.',
       'Cross your arms and bend forward at the hips.',

@@ -26,7 +26,7 @@ export const PULL_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['lats'],
     secondaryMuscles: ['upperBack', 'biceps'],
-    aliases: ['Wide-Grip Pulldown'],
+    aliases: ['Wide-Grip Pulldown', 'Wide-Grip Lat Pulldown'],
     instructionSteps: [
       'Sit with your thighs under the pads and grip the bar wider than your shoulders.',
       'Lean back a little and lift your chest.',
@@ -43,7 +43,7 @@ export const PULL_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['upperBack', 'lats'],
     secondaryMuscles: ['rearDelts', 'biceps'],
-    aliases: ['Low Row', 'Cable Row'],
+    aliases: ['Low Row', 'Cable Row', 'V-Grip Seated Cable Row'],
     instructionSteps: [
       'Sit with your feet on the plates and your knees slightly bent.',
       'Hold the handle with straight arms and sit tall.',
@@ -77,7 +77,7 @@ export const PULL_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['biceps'],
     secondaryMuscles: ['forearms'],
-    aliases: ['Dumbbell Biceps Curl'],
+    aliases: ['Dumbbell Biceps Curl', 'Standing Dumbbell Curl'],
     instructionSteps: [
       'Stand with a dumbbell in each hand, palms forward.',
       'Keep your elbows at your sides and curl toward your shoulders.',
@@ -109,7 +109,7 @@ export const PULL_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['lats', 'upperBack'],
     secondaryMuscles: ['rearDelts', 'biceps'],
-    aliases: ['Dumbbell Row', 'Single-Arm Dumbbell Row'],
+    aliases: ['Dumbbell Row', 'Single-Arm Dumbbell Row', 'Bent-Over One-Arm Dumbbell Row'],
     instructionSteps: [
       'Put one knee and the same hand on a bench, with your back flat.',
       'Let the dumbbell hang below your other shoulder.',
@@ -214,7 +214,7 @@ export const PULL_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['lats'],
     secondaryMuscles: ['triceps', 'rearDelts'],
-    aliases: ['Cable Pullover'],
+    aliases: ['Cable Pullover', 'Straight-Arm Lat Pulldown'],
     instructionSteps: [
       'Face a high pulley and hold the bar at shoulder width.',
       'Step back and lean forward with your arms nearly straight.',
@@ -316,7 +316,12 @@ export const PULL_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['rearDelts'],
     secondaryMuscles: ['upperBack'],
-    aliases: ['Machine Reverse Fly', 'Rear Delt Machine'],
+    aliases: [
+      'Machine Reverse Fly',
+      'Rear Delt Machine',
+      'Machine Rear Delt Fly',
+      'Machine Rear Delt Reverse Fly',
+    ],
     instructionSteps: [
       'Sit facing the pad with the handles at shoulder height.',
       'Keep your chest on the pad and your elbows slightly bent.',
@@ -333,7 +338,7 @@ export const PULL_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['rearDelts'],
     secondaryMuscles: ['upperBack'],
-    aliases: ['Dumbbell Reverse Fly', 'Bent-Over Lateral Raise'],
+    aliases: ['Dumbbell Reverse Fly', 'Bent-Over Lateral Raise', 'Dumbbell Rear Delt Reverse Fly'],
     instructionSteps: [
       'Lean forward with a flat back and let the dumbbells hang.',
       'Lift them out to the sides with your elbows slightly bent.',
@@ -414,7 +419,7 @@ export const PULL_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['biceps'],
     secondaryMuscles: ['forearms'],
-    aliases: ['Incline Curl'],
+    aliases: ['Incline Curl', 'Seated Incline Curl'],
     instructionSteps: [
       'Sit back on a bench set to about 60° and let your arms hang.',
       'Curl the dumbbells with your palms up and your elbows pointing at the floor.',
@@ -430,7 +435,7 @@ export const PULL_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['biceps'],
     secondaryMuscles: ['forearms'],
-    aliases: ['Machine Biceps Curl'],
+    aliases: ['Machine Preacher Biceps Curl'],
     instructionSteps: [
       'Set the seat so that your upper arms lie flat on the pad.',
       'Hold the handles with your palms up.',

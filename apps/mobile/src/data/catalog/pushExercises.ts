@@ -26,7 +26,14 @@ export const PUSH_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['frontDelts'],
     secondaryMuscles: ['sideDelts', 'triceps'],
-    aliases: ['OHP', 'Military Press', 'Barbell Shoulder Press'],
+    aliases: [
+      'OHP',
+      'Military Press',
+      'Barbell Shoulder Press',
+      'Standing Barbell Shoulder Press',
+      'Standing Military Press',
+      'Strict Military Press',
+    ],
     instructionSteps: [
       'Stand with the bar on your upper chest, hands just outside your shoulders.',
       'Squeeze your glutes and keep your ribs down.',
@@ -111,7 +118,7 @@ export const PUSH_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['chest'],
     secondaryMuscles: ['frontDelts', 'triceps'],
-    aliases: ['DB Bench Press', 'Flat Dumbbell Press'],
+    aliases: ['DB Bench Press', 'Flat Dumbbell Press', 'Flat Dumbbell Bench Press'],
     instructionSteps: [
       'Lie on a flat bench with your feet planted and the dumbbells over your shoulders.',
       'Pull your shoulder blades together.',
@@ -145,7 +152,7 @@ export const PUSH_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['chest'],
     secondaryMuscles: ['frontDelts', 'triceps'],
-    aliases: ['Incline Barbell Bench Press'],
+    aliases: ['Incline Barbell Bench Press', 'Incline Barbell Press'],
     instructionSteps: [
       'Lie on a bench set to about 30°, with your shoulder blades pulled together.',
       'Grip just wider than your shoulders and hold the bar above them.',
@@ -213,7 +220,7 @@ export const PUSH_EXERCISES: CatalogEntry[] = [
     loadType: 'bodyweight',
     muscles: ['chest', 'triceps'],
     secondaryMuscles: ['frontDelts'],
-    aliases: ['Chest Dip', 'Parallel Bar Dip'],
+    aliases: ['Chest Dip', 'Parallel Bar Dip', 'Parallel Bar Triceps Dip'],
     instructionSteps: [
       'Hold yourself on the bars with straight arms and your shoulders down.',
       'Lean forward a little.',
@@ -230,7 +237,7 @@ export const PUSH_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['chest'],
     secondaryMuscles: ['frontDelts'],
-    aliases: ['Dumbbell Chest Fly', 'Dumbbell Flye'],
+    aliases: ['Dumbbell Chest Fly', 'Dumbbell Flye', 'Flat Dumbbell Fly'],
     instructionSteps: [
       'Lie on a flat bench with the dumbbells over your chest, palms facing each other.',
       'Bend your elbows slightly and keep that angle.',
@@ -247,7 +254,7 @@ export const PUSH_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['chest'],
     secondaryMuscles: ['frontDelts'],
-    aliases: ['Cable Crossover'],
+    aliases: ['Cable Crossover', 'Cable Fly Crossover', 'Cable Chest Fly'],
     instructionSteps: [
       'Set both pulleys at or above shoulder height and take a handle in each hand.',
       'Step forward with one foot and bend your elbows slightly.',
@@ -264,7 +271,13 @@ export const PUSH_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['chest'],
     secondaryMuscles: ['frontDelts'],
-    aliases: ['Machine Fly', 'Butterfly'],
+    aliases: [
+      'Machine Fly',
+      'Butterfly',
+      'Machine Chest Fly',
+      'Seated Machine Fly',
+      'Butterfly Pec Deck',
+    ],
     instructionSteps: [
       'Set the seat so that the handles are at chest height.',
       'Keep your back against the pad and your elbows slightly bent.',
@@ -281,7 +294,11 @@ export const PUSH_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['frontDelts'],
     secondaryMuscles: ['sideDelts', 'triceps'],
-    aliases: ['Dumbbell Shoulder Press', 'Dumbbell Overhead Press'],
+    aliases: [
+      'Dumbbell Shoulder Press',
+      'Seated Dumbbell Overhead Press',
+      'Seated Dumbbell Shoulder Press',
+    ],
     instructionSteps: [
       'Sit against an upright backrest with your feet flat.',
       'Hold the dumbbells beside your ears, elbows slightly in front of you.',
@@ -298,7 +315,7 @@ export const PUSH_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['frontDelts'],
     secondaryMuscles: ['sideDelts', 'triceps'],
-    aliases: ['Machine Overhead Press'],
+    aliases: ['Machine Overhead Press', 'Seated Machine Shoulder Press'],
     instructionSteps: [
       'Set the seat so that the handles are just above your shoulders.',
       'Keep your back against the pad and your wrists straight.',
@@ -383,7 +400,7 @@ export const PUSH_EXERCISES: CatalogEntry[] = [
     loadType: 'external',
     muscles: ['triceps'],
     secondaryMuscles: [],
-    aliases: ['Triceps Pushdown', 'Straight Bar Pushdown'],
+    aliases: ['Triceps Pushdown', 'Straight Bar Pushdown', 'Straight Bar Triceps Pushdown'],
     instructionSteps: [
       'Attach a short bar to the high pulley and hold it with your palms down.',
       'Lean forward a little and keep your elbows at your sides.',

@@ -1,0 +1,22 @@
+import { CsvError, MAX_CSV_SIZE_MB } from '@/domain/csv/CsvError';
+import { parseCsvFile, type CsvFile } from '@/domain/csv/parseCsvFile';
+import type { PickedDocument } from '@/services/DocumentExchange';
+import type { AppContext } from '../AppContext';
+
+export type CsvDocument = CsvFile & { name: string };
+
+const BYTES_PER_MB = 1024 * 1024;
+
+/** Reads and parses `document` without writing. Rejects with `CsvError` when it is unusable. */
+export async function readCsvDocument(
+  { services }: AppContext,
+  document: PickedDocument,
+  onProgress?: (fraction: number) => void,
+): Promise<CsvDocument> {
+  if (document.byteCount > MAX_CSV_SIZE_MB * BYTES_PER_MB) throw new CsvError({ code: 'tooLarge' });
+  const file = await parseCsvFile(await document.readText(), (fraction) => {
+    onProgress?.(fraction);
+    return services.waitForPaint();
+  });
+  return { ...file, name: document.name };
+}

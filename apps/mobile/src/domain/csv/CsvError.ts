@@ -1,0 +1,13 @@
+export const MAX_CSV_SIZE_MB = 25;
+
+export type CsvFailure =
+  | { code: 'tooLarge' | 'empty' | 'notText' | 'notUtf8' | 'noRows' }
+  | { code: 'missingColumns'; columnNames: string[] }
+  | { code: 'unclosedQuote'; rowNumber: number };
+
+/** A fault that prevents reading a CSV file as a whole. */
+export class CsvError extends Error {
+  constructor(readonly failure: CsvFailure) {
+    super(`Cannot read CSV file: ${JSON.stringify(failure)}`);
+  }
+}

@@ -1,0 +1,82 @@
+import moment from 'moment';
+import { createIndices } from '../collections';
+import { detectDateOrder, parseDates } from './parseDates';
+
+function readDates(...cells: string[]) {
+  const dates = parseDates(new Set(cells));
+  const { dateOrder } = detectDateOrder(dates);
+  return cells.map((cell) => {
+    const date = dateOrder && dates.get(cell)![dateOrder];
+    return date ? moment.utc(date.wallClockMs).format('YYYY-MM-DD HH:mm') : undefined;
+  });
+}
+
+it.each([
+  '2022-12-25 18:00:00',
+  '2022-12-25T18:00:00',
+  '2022/12/25 18:00',
+  '25.12.2022 18:00',
+  '25.12.22 18.00',
+  '25. 12. 2022 18:00',
+  '12/25/2022 6:00:00 PM',
+  '25-Dec-22 18:00',
+  'Dec 25, 2022, 6:00\u202fPM',
+  'Sun, 25 December 2022 18:00',
+  '25 dic 2022, 6:00 p. m.',
+  '25 de dez. de 2022, 18:00',
+  '25 DÉC. 2022 à 18:00',
+  '25 дек. 2022 г., 18:00',
+  '25 12月 2022, 18:00',
+  '2022年12月25日 18:00',
+  '2022. 12. 25. 오후 6:00',
+  '٢٥ ديسمبر ٢٠٢٢، ١٨:٠٠',
+  '44920.75',
+])('parses %s', (cell) => {
+  expect(readDates(cell)).toEqual(['2022-12-25 18:00']);
+});
+
+it.each(moment.locales())('parses every month of locale %s', (locale) => {
+  const dates = createIndices(12).map((monthIndex) => moment.utc([2023, monthIndex, 7, 9, 5]));
+  const cells = dates.map((date) => date.clone().locale(locale).format('D MMM YYYY, HH:mm'));
+
+  expect(readDates(...cells)).toEqual(dates.map((date) => date.format('YYYY-MM-DD HH:mm')));
+});
+
+it('parses an abbreviation that moment does not list', () => {
+  expect(readDates('7 sept 2023, 09:05')).toEqual(['2023-09-07 09:05']);
+});
+
+it('parses 12 AM as midnight', () => {
+  expect(readDates('Jul 28, 2026, 12:49 AM')).toEqual(['2026-07-28 00:49']);
+});
+
+it.each(['', 'yesterday', '2023-02-29', '2022-12-25 25:00', '25 Xyz 2022', '25 Dec', '1899-12-30'])(
+  'rejects "%s"',
+  (cell) => {
+    expect(readDates(cell)).toEqual([undefined]);
+  },
+);
+
+it('applies the order that one date proves to the whole file', () => {
+  expect(readDates('1/2/2024', '1/31/2024')).toEqual(['2024-01-02 12:00', '2024-01-31 12:00']);
+});
+
+it('leaves the order undecided when no date proves it', () => {
+  expect(detectDateOrder(parseDates(new Set(['01/02/2024', '03/02/2024'])))).toEqual({
+    dateOrder: null,
+    ambiguousDate: { text: '01/02/2024', dayFirst: '2024-02-01', monthFirst: '2024-01-02' },
+  });
+});
+
+it('preselects day first for ambiguous dotted dates', () => {
+  expect(detectDateOrder(parseDates(new Set(['01.02.2024'])))).toMatchObject({
+    dateOrder: 'dayFirst',
+    ambiguousDate: { text: '01.02.2024' },
+  });
+});
+
+it('keeps English as the global locale', () => {
+  readDates('٢٥ ديسمبر ٢٠٢٢');
+
+  expect(moment([2022, 11, 25]).format('D MMMM YYYY')).toBe('25 December 2022');
+});
