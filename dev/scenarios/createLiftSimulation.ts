@@ -2,12 +2,15 @@ import { createIndices } from '@/domain/collections';
 import { DEFAULT_PRESCRIPTION } from '@/domain/defaults';
 
 const { sets, repMin, repMax } = DEFAULT_PRESCRIPTION;
-const MAX_WEIGHT_FACTOR = 1.9;
-const WEIGHT_FACTOR_AFTER_BREAK = 1.3;
+const INITIAL_PEAK_FACTOR = 1.9;
+const PEAK_GAIN_PER_CYCLE = 0.012;
+const MAX_PEAK_FACTOR = 2.8;
+const BREAK_PROBABILITY = 0.05;
+const WEIGHT_FACTOR_AFTER = { deload: 0.95, trainingBreak: 0.82 };
 
 /**
- * Simulates double progression: reps rise to the top of the range, then the weight rises. At
- * `MAX_WEIGHT_FACTOR` times the first weight, a training break lowers the weight again.
+ * Simulates double progression: reps rise to the top of the range, then the weight rises. At a peak
+ * weight, a deload or a training break starts the next cycle, whose peak is slightly higher.
  */
 export function createLiftSimulation(
   firstWeightKg: number,
@@ -15,17 +18,21 @@ export function createLiftSimulation(
   getRandom: () => number,
 ) {
   let weightKg = firstWeightKg;
+  let peakFactor = INITIAL_PEAK_FACTOR;
   let firstSetReps = repMin + 1 + getRandom() * 3;
   let isReadyForIncrease = false;
   // A relatively larger increment takes more sessions to earn.
   const meanRepGain = Math.min(0.03 * (firstWeightKg / incrementKg), 0.75) + 0.1;
 
+  function startNextCycle() {
+    const cause = getRandom() < BREAK_PROBABILITY ? 'trainingBreak' : 'deload';
+    weightKg = Math.floor((weightKg * WEIGHT_FACTOR_AFTER[cause]) / incrementKg) * incrementKg;
+    peakFactor += (MAX_PEAK_FACTOR - peakFactor) * PEAK_GAIN_PER_CYCLE;
+  }
+
   function increaseWeight() {
-    const hasPeaked = weightKg >= firstWeightKg * MAX_WEIGHT_FACTOR;
-    const weightAfterBreakKg =
-      Math.round((firstWeightKg * (WEIGHT_FACTOR_AFTER_BREAK + getRandom() * 0.4)) / incrementKg) *
-      incrementKg;
-    weightKg = hasPeaked ? weightAfterBreakKg : weightKg + incrementKg;
+    if (weightKg >= firstWeightKg * peakFactor) startNextCycle();
+    else weightKg += incrementKg;
     firstSetReps = repMin + 1 + getRandom();
   }
 
