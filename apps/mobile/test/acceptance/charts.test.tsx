@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+import { addFinishedSession, buildSets, getSlot } from '@test/builders';
+import { getButton, pressButton, pressControl, renderApp } from '@test/renderApp';
+import moment from 'moment';
+import { swapExercise } from '@/application/program/swapExercise';
+import { getCatalogExerciseId } from '@/data/catalog/catalog';
+
+const getChart = () => screen.getByRole('adjustable');
+
+it('acceptance 8: the chart of a swapped exercise keeps its data', async () => {
+  await renderApp((context) => {
+    addFinishedSession(context, { startedAt: new Date(2027, 0, 14, 18) });
+    swapExercise(context, getSlot(context).id, getCatalogExerciseId('dumbbell-bench-press'));
+    addFinishedSession(context, { sets: { 'dumbbell-bench-press': buildSets(24, [10]) } });
+  });
+  await pressControl('tab', 'Charts');
+
+  await pressButton('Change exercise, Dumbbell Bench Press');
+  await pressButton(/^Bench Press/);
+
+  expect(getButton('Change exercise, Bench Press')).toBeOnTheScreen();
+  expect(getChart()).toHaveAccessibleName(/^Chart of 1 workout on 14 Jan 2027. Top set 60 kg/);
+});
+
+it('acceptance 9: sessions 2 and 5 months ago are one point in 3M and two in 6M', async () => {
+  await renderApp((context) => {
+    for (const months of [2, 5])
+      addFinishedSession(context, { startedAt: moment().subtract({ months }).toDate() });
+  });
+  await pressControl('tab', 'Charts');
+
+  await pressControl('radio', '3M');
+  expect(getChart()).toHaveAccessibleName(/^Chart of 1 workout on 22 Nov 2026/);
+
+  await pressControl('radio', '6M');
+  expect(getChart()).toHaveAccessibleName(/^Chart of 2 workouts from 22 Aug 2026 to 22 Nov 2026/);
+});
