@@ -28,6 +28,7 @@ export const backup = {
     emptyTitle: 'No backups yet',
     emptyMessage: 'Tap Back up now to make the first one.',
     retention: 'Drive keeps your newest {{count}} backups.',
+    restore: 'Restore',
     restoreLabel: 'Restore backup from {{date}}, {{size}}',
     signOut: 'Sign out',
     signOutCaption: 'Your backups stay on Drive',
@@ -54,7 +55,7 @@ export const backup = {
   restore: {
     title: 'Restore this backup?',
     source: 'Backup',
-    confirm: 'Restore',
+    confirm: 'Replace my data',
     done: 'Backup restored',
   },
   undo: {

@@ -67,7 +67,7 @@ function BackupList({ backups, onOpenBackup, onRetry }: BackupListProps) {
             icon={Cloud}
             title={capitalizeText(date)}
             caption={size}
-            trailing={<RowAction label={t('backup.restore.confirm')} />}
+            trailing={<RowAction label={t('backup.drive.restore')} />}
             onPress={() => onOpenBackup(backup)}
           />
         );
