@@ -24,6 +24,17 @@ async function logWholeWorkout(page: Page) {
   }
 }
 
+function swapAfterFirstSet(page: Page) {
+  return pressButtons(
+    page,
+    START_PUSH,
+    /^Set 1/,
+    'Workout options',
+    /^Swap exercise/,
+    /^Dumbbell Bench Press/,
+  );
+}
+
 export const SESSION_SCENES: Scenes = {
   'session-first-workout': {
     scenario: 'empty',
@@ -88,6 +99,22 @@ export const SESSION_SCENES: Scenes = {
   'session-menu': {
     prepare: (page) => pressButtons(page, START_PUSH, 'Workout options'),
     expectedText: 'Add a set',
+  },
+  'session-swapped': { prepare: swapAfterFirstSet, expectedText: 'Set weight' },
+  'session-swap-back': {
+    async prepare(page) {
+      await swapAfterFirstSet(page);
+      await pressButtons(page, 'Workout options', /^Swap exercise/);
+    },
+    expectedText: 'In your program',
+  },
+  'session-menu-added-exercise': {
+    async prepare(page) {
+      await pressButtons(page, START_PUSH, 'Workout options', /^Add an exercise/);
+      await fillField(page, 'Search exercises', 'Pull-Up');
+      await pressButtons(page, /^Pull-Up/, 'Workout options');
+    },
+    expectedText: 'Remove exercise',
   },
   'session-discard': {
     prepare: (page) =>

@@ -1,4 +1,5 @@
-import type { ProgramSlot } from '@/domain/model';
+import { calculateNextWeightKg } from '@/domain/activeExercise';
+import type { ProgramSlot, SessionExerciseDetail } from '@/domain/model';
 import { isWeightUnset } from '@/domain/weight';
 import type { Database } from './database';
 import { readExercise, updateExercise } from './exercises';
@@ -6,7 +7,7 @@ import { findLatestSessionExercise } from './sessionExercises';
 
 type KnownWeight = Pick<ProgramSlot, 'weightKg' | 'incrementKg'>;
 
-/** Returns what `exerciseId` had when it last left a slot, else its last top set, else weight 0. */
+/** Returns what `exerciseId` last had in a slot or session, else its last top set, else 0. */
 export function readKnownWeight(database: Database, exerciseId: string): KnownWeight {
   const { lastWeightKg, lastIncrementKg } = readExercise(database, exerciseId);
   return {
@@ -25,4 +26,9 @@ export function saveKnownWeight(
     lastWeightKg: isWeightUnset(slot.weightKg, loadType) ? null : slot.weightKg,
     lastIncrementKg: slot.incrementKg,
   });
+}
+
+/** Stores the weight and increment that the exercise of `detail` has reached in its session. */
+export function saveSessionKnownWeight(database: Database, detail: SessionExerciseDetail): void {
+  saveKnownWeight(database, { ...detail, weightKg: calculateNextWeightKg(detail) });
 }

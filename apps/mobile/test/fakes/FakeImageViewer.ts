@@ -1,3 +1,6 @@
-export function FakeImageViewer() {
-  return null;
+import type { ImageViewerProps } from '@/services/ImageViewer';
+
+/** Renders only the first image's header, so that the fakes load without React Native. */
+export function FakeImageViewer({ renderHeader }: ImageViewerProps) {
+  return renderHeader(0);
 }

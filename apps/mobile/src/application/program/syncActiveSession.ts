@@ -1,30 +1,43 @@
-import { readProgramSlots, type ProgramSlotDetail } from '@/data/programSlots';
+import type { Database } from '@/data/database';
+import { readProgramSlots, updateProgramSlot, type ProgramSlotDetail } from '@/data/programSlots';
 import { readSessionExerciseDetails } from '@/data/sessionDetails';
 import { updateSessionExercise } from '@/data/sessionExercises';
 import { findActiveSessionRow } from '@/data/sessions';
-import { pickPrescription } from '@/domain/activeExercise';
-import type { Session, SessionExerciseDetail } from '@/domain/model';
+import {
+  applyPrescription,
+  calculateNextWeightKg,
+  getFollowedSlotId,
+} from '@/domain/activeExercise';
+import type { SessionExerciseDetail } from '@/domain/model';
 import { orderSessionExercises } from '@/domain/sessionOrder';
+import { isSameWeight } from '@/domain/weight';
 import type { AppContext } from '../AppContext';
 import { addSessionExercise } from '../session/addSessionExercise';
 import { detachSessionExercise } from '../session/detachSessionExercise';
+import { saveSessionOrder } from '../session/saveSessionOrder';
 
-/** Makes the session contain `slot`, and returns the id of the existing row that represents it. */
-function applySlot(
-  context: AppContext,
-  session: Session,
-  details: SessionExerciseDetail[],
+/**
+ * Makes `detail` follow `slot`. An edited slot weight becomes the weight of the pending sets,
+ * whereas a row that joins the slot keeps its own.
+ */
+function followSlot(
+  database: Database,
+  detail: SessionExerciseDetail,
   slot: ProgramSlotDetail,
-): string | undefined {
-  const substitute = details.find(({ isTodayOnly, slotId }) => isTodayOnly && slotId === slot.id);
-  if (substitute) return substitute.id;
-
-  const link = { slotId: slot.id, isTodayOnly: false };
-  const detail = details.find(({ exerciseId }) => exerciseId === slot.exerciseId);
-  if (detail)
-    updateSessionExercise(context.database, detail.id, { ...link, ...pickPrescription(slot) });
-  else addSessionExercise(context, session, { ...slot, ...link, position: details.length });
-  return detail?.id;
+): void {
+  const isSlotWeightEdited =
+    getFollowedSlotId(detail) === slot.id &&
+    !isSameWeight(slot.weightKg, calculateNextWeightKg(detail));
+  const changes = {
+    ...applyPrescription(detail, slot),
+    slotId: slot.id,
+    isTodayOnly: false,
+    weightKg: isSlotWeightEdited ? slot.weightKg : detail.weightKg,
+  };
+  updateSessionExercise(database, detail.id, changes);
+  updateProgramSlot(database, slot.id, {
+    weightKg: calculateNextWeightKg({ ...detail, ...changes }),
+  });
 }
 
 /**
@@ -37,22 +50,34 @@ export function syncActiveSession(context: AppContext): void {
   if (!session) return;
 
   const slots = readProgramSlots(database, session.day);
+  const details = readSessionExerciseDetails(database, session.id);
   // An exercise stops being today-only when it joins the program or is deleted.
-  const details = readSessionExerciseDetails(database, session.id).map((detail) => ({
-    ...detail,
-    isTodayOnly:
-      detail.isTodayOnly &&
-      !detail.exercise.deletedAt &&
-      !slots.some((slot) => slot.exerciseId === detail.exerciseId),
-  }));
-  const linkedIds = slots.map((slot) => applySlot(context, session, details, slot));
+  const todayOnlyDetails = details.filter(
+    ({ isTodayOnly, exercise }) =>
+      isTodayOnly && !exercise.deletedAt && !slots.some((slot) => slot.exerciseId === exercise.id),
+  );
+  const followedSlots = slots.filter(
+    ({ id }) => !todayOnlyDetails.some(({ slotId }) => slotId === id),
+  );
+
   for (const detail of details) {
-    if (!detail.isTodayOnly && !linkedIds.includes(detail.id))
-      detachSessionExercise(database, detail);
+    const slot = followedSlots.find(({ exerciseId }) => exerciseId === detail.exerciseId);
+    if (slot) followSlot(database, detail, slot);
+    else if (!todayOnlyDetails.includes(detail)) detachSessionExercise(database, detail);
+  }
+  for (const slot of followedSlots) {
+    if (details.some(({ exerciseId }) => exerciseId === slot.exerciseId)) continue;
+    addSessionExercise(context, session, {
+      ...slot,
+      slotId: slot.id,
+      isTodayOnly: false,
+      position: details.length,
+    });
   }
 
   const slotIds = slots.map((slot) => slot.id);
-  orderSessionExercises(readSessionExerciseDetails(database, session.id), slotIds).forEach(
-    ({ id }, position) => updateSessionExercise(database, id, { position }),
+  saveSessionOrder(
+    database,
+    orderSessionExercises(readSessionExerciseDetails(database, session.id), slotIds),
   );
 }

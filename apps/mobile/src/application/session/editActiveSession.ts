@@ -1,14 +1,13 @@
 import type { Database } from '@/data/database';
-import { updateProgramSlot } from '@/data/programSlots';
+import { readProgramSlots, updateProgramSlot } from '@/data/programSlots';
 import { recalculateSessionTotals } from '@/data/recalculateTotals';
 import { readSessionExerciseDetails } from '@/data/sessionDetails';
-import { getFollowedSlotId } from '@/domain/activeExercise';
-import type { ActiveExercise, ActiveSession, SessionExerciseDetail } from '@/domain/model';
-import { calculateSlotWeightKg } from '@/domain/weight';
+import { calculateNextWeightKg, getFollowedSlotId } from '@/domain/activeExercise';
+import type { ActiveExercise, ActiveSession, Day, SessionExerciseDetail } from '@/domain/model';
 import type { AppContext } from '../AppContext';
 import { runTransaction, type Synchronous } from '../runTransaction';
 
-function requireSessionExercise<Detail extends SessionExerciseDetail>(
+export function requireSessionExercise<Detail extends SessionExerciseDetail>(
   details: Detail[],
   sessionExerciseId: string,
 ): Detail {
@@ -17,15 +16,16 @@ function requireSessionExercise<Detail extends SessionExerciseDetail>(
   return detail;
 }
 
-function saveSlotWeight(database: Database, detail: SessionExerciseDetail): void {
-  const slotId = getFollowedSlotId(detail);
-  if (!slotId) return;
-  const weightKg = calculateSlotWeightKg(
-    detail.weightKg,
-    detail.workingSets,
-    detail.exercise.loadType,
+/** Returns the slot of `day` that holds the exercise, also after a today-only swap has detached it. */
+function findSlotId(
+  database: Database,
+  day: Day,
+  detail: SessionExerciseDetail,
+): string | undefined {
+  return (
+    getFollowedSlotId(detail) ??
+    readProgramSlots(database, day).find(({ exerciseId }) => exerciseId === detail.exerciseId)?.id
   );
-  updateProgramSlot(database, slotId, { weightKg });
 }
 
 /** Runs `write` with the active session in one transaction. Throws when no session is active. */
@@ -46,9 +46,14 @@ export function editActiveExercise(
 ): void {
   const { database } = context;
   editActiveSession(context, (session) => {
-    write(requireSessionExercise(session.exercises, sessionExerciseId), session);
+    const activeExercise = requireSessionExercise(session.exercises, sessionExerciseId);
+    write(activeExercise, session);
     recalculateSessionTotals(database, session.id);
+
     const details = readSessionExerciseDetails(database, session.id);
-    saveSlotWeight(database, requireSessionExercise(details, sessionExerciseId));
+    const weightKg = calculateNextWeightKg(requireSessionExercise(details, sessionExerciseId));
+    if (weightKg === calculateNextWeightKg(activeExercise)) return;
+    const slotId = findSlotId(database, session.day, activeExercise);
+    if (slotId) updateProgramSlot(database, slotId, { weightKg });
   });
 }

@@ -1,15 +1,16 @@
 import type { Database } from '@/data/database';
+import { saveSessionKnownWeight } from '@/data/knownWeights';
 import { readProgramSlots } from '@/data/programSlots';
 import { recalculateSessionTotals } from '@/data/recalculateTotals';
 import { deleteSessionExercise, updateSessionExercise } from '@/data/sessionExercises';
 import { insertSession, updateSession } from '@/data/sessions';
 import { reindexSetEntries } from '@/data/setEntries';
+import { calculateNextWeightKg } from '@/domain/activeExercise';
 import { getLocalDate } from '@/domain/localDate';
 import type { ActiveSession, Day, Session } from '@/domain/model';
 import { NO_REST } from '@/domain/restTimer';
 import { calculateDurationSec } from '@/domain/sessionTime';
 import { findLastLoggedSet } from '@/domain/setChips';
-import { calculateSlotWeightKg } from '@/domain/weight';
 import type { AppContext } from '../AppContext';
 import { runTransaction } from '../runTransaction';
 import { addSessionExercise } from './addSessionExercise';
@@ -51,11 +52,13 @@ function markSessionFinished(
   const lastSet = findLastLoggedSet(session);
   if (!lastSet) throw new Error(`Cannot finish session ${session.id}: it has no working set`);
 
-  for (const { id, weightKg, workingSets, exercise } of session.exercises) {
+  for (const activeExercise of session.exercises) {
+    const { id, workingSets } = activeExercise;
+    if (workingSets.length > 0) saveSessionKnownWeight(database, activeExercise);
     reindexSetEntries(database, workingSets);
     updateSessionExercise(database, id, {
       slotId: null,
-      weightKg: calculateSlotWeightKg(weightKg, workingSets, exercise.loadType),
+      weightKg: calculateNextWeightKg(activeExercise),
     });
   }
   const lastSetAt = finishTime === 'lastSet' ? lastSet.completedAt : null;

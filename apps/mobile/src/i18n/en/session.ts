@@ -10,6 +10,13 @@ export const session = {
   exerciseDone: 'All sets done',
   addSet: 'Add a set',
   addSetCaption: '{{exercise}}, today only',
+  addExercise: 'Add an exercise',
+  swapExercise: 'Swap exercise',
+  removeExercise: 'Remove exercise',
+  removePendingSets: 'Remove remaining sets',
+  todayOnly: 'Today only',
+  showDetails: 'Details of {{exercise}}',
+  showDetailsHint: 'Opens instructions, sets and reps, and history',
   weight: {
     set: 'Set weight',
     edit: 'Edit weight, {{weight}}',

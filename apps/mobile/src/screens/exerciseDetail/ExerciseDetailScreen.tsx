@@ -1,10 +1,19 @@
 import { Screen } from '@trisplit/ui';
-import { BackHeader } from '@/components/BackHeader';
+import type { RootScreenProps } from '@/navigation/routes';
+import { ExerciseContent } from './components/ExerciseContent';
+import { ExerciseHeader } from './components/ExerciseHeader';
+import { useExerciseSubject } from './useExerciseSubject';
 
-export function ExerciseDetailScreen() {
+export function ExerciseDetailScreen({ route }: RootScreenProps<'ExerciseDetail'>) {
+  const subject = useExerciseSubject(route.params);
   return (
     <Screen>
-      <BackHeader title="ExerciseDetail" />
+      {subject && (
+        <>
+          <ExerciseHeader {...subject} isFromSession={route.params.source === 'session'} />
+          <ExerciseContent key={subject.exercise.id} {...subject} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import type { ActiveSession } from '@/domain/model';
+import { isDetached } from '@/domain/activeExercise';
+import type { ActiveExercise, ActiveSession } from '@/domain/model';
 import { findNextExercise, hasPendingSets } from '@/domain/setChips';
 import { DOUBLE_TAP_INTERVAL_MS } from './doubleTap';
 
@@ -13,15 +14,39 @@ function selectNextExercise(session: ActiveSession): Selection {
   return { sessionExerciseId: findNextExercise(session)?.id, advancesWhenComplete: true };
 }
 
-/** Tracks the expanded exercise, and advances to the next one after its last set is logged. */
+/** Returns the exercise that was added or swapped in since `previousSession`. */
+function findIncomingExercise(
+  session: ActiveSession,
+  previousSession: ActiveSession,
+): ActiveExercise | undefined {
+  const previousIds = previousSession.exercises
+    .filter((row) => !isDetached(row))
+    .map(({ id }) => id);
+  return session.exercises.find((row) => !isDetached(row) && !previousIds.includes(row.id));
+}
+
+/**
+ * Tracks the expanded exercise. It advances to the next one after its last set is logged, and
+ * moves to an exercise that is added or swapped in.
+ */
 export function useExpandedExercise(session: ActiveSession) {
   const [selection, setSelection] = useState(() => selectNextExercise(session));
+  const [previousSession, setPreviousSession] = useState(session);
   const expandedExercise = session.exercises.find(({ id }) => id === selection.sessionExerciseId);
   const isComplete = expandedExercise !== undefined && !hasPendingSets(expandedExercise);
+
+  function expandExercise(sessionExerciseId: string) {
+    setSelection({ sessionExerciseId, advancesWhenComplete: false });
+  }
 
   if (!expandedExercise && findNextExercise(session)) setSelection(selectNextExercise(session));
   if (expandedExercise && !isComplete && !selection.advancesWhenComplete) {
     setSelection({ ...selection, advancesWhenComplete: true });
+  }
+  if (session !== previousSession) {
+    setPreviousSession(session);
+    const incomingExercise = findIncomingExercise(session, previousSession);
+    if (incomingExercise) expandExercise(incomingExercise.id);
   }
 
   useEffect(() => {
@@ -34,9 +59,5 @@ export function useExpandedExercise(session: ActiveSession) {
     return () => clearTimeout(timeoutId);
   }, [isComplete, selection, session]);
 
-  return {
-    expandedExercise,
-    expandExercise: (sessionExerciseId: string) =>
-      setSelection({ sessionExerciseId, advancesWhenComplete: false }),
-  };
+  return { expandedExercise, expandExercise };
 }

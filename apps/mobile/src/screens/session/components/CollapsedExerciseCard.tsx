@@ -7,6 +7,7 @@ import { ExerciseThumbnail } from '@/components/exercise/ExerciseThumbnail';
 import type { ActiveExercise } from '@/domain/model';
 import { countSetChips, hasPendingSets } from '@/domain/setChips';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { formatExerciseName, formatPrescription } from '@/i18n/formatText';
 import { RepsCaption } from './RepsCaption';
 import { ProgressButton } from './WeightStepButtons';
@@ -23,12 +24,18 @@ export function CollapsedExerciseCard({
 }: CollapsedExerciseCardProps) {
   const { t } = useTranslation();
   const { formatLoad } = useFormatter();
-  const { exercise, weightKg, previousSets, workingSets } = activeExercise;
+  const navigation = useRootNavigation();
+  const { id, exercise, weightKg, previousSets, workingSets } = activeExercise;
   return (
     <Card className="gap-2 px-[15px] py-2.5">
       <View className="-mx-1 flex-row items-center gap-3">
         <View>
-          <ExerciseThumbnail exercise={exercise} />
+          <Pressable
+            aria-label={t('session.showDetails', { exercise: exercise.name })}
+            onPress={() => navigation.navigate('ExerciseDetail', { source: 'session', id })}
+          >
+            <ExerciseThumbnail exercise={exercise} />
+          </Pressable>
           {!hasPendingSets(activeExercise) && (
             <View
               accessible

@@ -29,7 +29,11 @@ export function SessionHeader({ session, expandedExercise }: SessionHeaderProps)
           />
         }
       >
-        <SessionMenu expandedExercise={expandedExercise} onDiscard={requestDiscard} />
+        <SessionMenu
+          session={session}
+          expandedExercise={expandedExercise}
+          onDiscard={requestDiscard}
+        />
         <Button
           label={t('session.finish.button')}
           variant="solid"
