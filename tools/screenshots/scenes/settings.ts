@@ -55,7 +55,7 @@ export const SETTINGS_SCENES: Scenes = {
       await openSettings(page, /^About/);
       await advanceClock(page, 91);
     },
-    expectedText: 'Back to workout',
+    expectedText: /^Resume$/,
   },
   settings: { prepare: openSettings, expectedText: 'Hypertrophy rest' },
   'settings-permissions': {

@@ -20,7 +20,7 @@ async function shareMessage({ subject, body }: FeedbackMessage): Promise<Feedbac
 }
 
 export function createFeedbackComposer(
-  address: string | undefined = process.env.EXPO_PUBLIC_FEEDBACK_EMAIL,
+  address = process.env.EXPO_PUBLIC_FEEDBACK_EMAIL,
 ): FeedbackComposer {
   return {
     async composeMessage(message) {

@@ -1,6 +1,6 @@
 import { logNextSet } from '@test/builders';
 import { createTestContext } from '@test/createTestContext';
-import { notificationSystem, resetNotificationSystem } from '@test/fakes/fakeExpoNotifications';
+import { notificationSystem, resetNotificationSystem } from '@test/mocks/expoNotifications';
 import { dismissNotificationAsync, requestPermissionsAsync } from 'expo-notifications';
 import fc from 'fast-check';
 import { Platform } from 'react-native';
@@ -11,7 +11,7 @@ import { watchRestDeadline } from '@/application/rest/watchRestDeadline';
 import { discardSession, startSession } from '@/application/session/sessionLifecycle';
 import { createRestNotifier } from './createRestNotifier';
 
-jest.mock('expo-notifications', () => require('@test/fakes/fakeExpoNotifications'));
+jest.mock('expo-notifications', () => require('@test/mocks/expoNotifications').expoNotifications);
 
 const notifier = createRestNotifier();
 const advanceTimeMs = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);

@@ -1,4 +1,4 @@
-import { Badge, Icon, InverseCard, Pressable, Text } from '@trisplit/ui';
+import { Badge, Icon, InverseCard, Pressable, Text, useIsNarrowScreen } from '@trisplit/ui';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +26,7 @@ function RestStatus({ timer }: RestStatusProps) {
 export function ActiveSessionBar() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const session = useAppState((state) => state.activeSession);
   if (!session) return null;
 
@@ -40,7 +41,7 @@ export function ActiveSessionBar() {
       <InverseCard className="flex-row items-center gap-2.5 py-2 pr-4 pl-5 shadow-none">
         <View className="flex-1">
           <Text variant="heading" numberOfLines={1}>
-            {t('session.inProgress', { day })}
+            {isNarrowScreen && timer ? day : t('session.inProgress', { day })}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={1}>
             <SessionProgressText session={session} />

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { configureSlot, logNextSet } from '@test/builders';
-import { notificationSystem, resetNotificationSystem } from '@test/fakes/fakeExpoNotifications';
+import { notificationSystem, resetNotificationSystem } from '@test/mocks/expoNotifications';
 import { advanceTime, getButton, pressButton, pressControl, renderApp } from '@test/renderApp';
 import { AndroidImportance } from 'expo-notifications';
 import { AccessibilityInfo, Platform } from 'react-native';
@@ -9,7 +9,7 @@ import { changeSettings } from '@/application/changeSettings';
 import { startSession } from '@/application/session/sessionLifecycle';
 import { findActiveSession } from '@/data/sessionDetails';
 
-jest.mock('expo-notifications', () => require('@test/fakes/fakeExpoNotifications'));
+jest.mock('expo-notifications', () => require('@test/mocks/expoNotifications').expoNotifications);
 
 /** Launches on Session, with no set logged and with `permissions` in place of the granted ones. */
 function renderSession(permissions = {}) {
@@ -96,7 +96,7 @@ describe('the in-app alert', () => {
     await pressButton(/^About/);
     await advanceTime(15);
 
-    await pressButton('Back to workout');
+    await pressButton('Resume');
 
     expect(getButton(/^Set 2/)).toBeOnTheScreen();
   });

@@ -40,7 +40,7 @@ export const about = {
     field: 'Your message',
     placeholder: 'What went wrong, or what would make Trisplit better?',
     hint: 'Only your message and the app’s version ({{version}}) are included.',
-    explanation: 'Opens your mail app or the share sheet, where you send it.',
+    explanation: 'Opens your mail app or the share sheet.',
     submit: 'Continue',
     error: {
       empty: 'Write a message first',

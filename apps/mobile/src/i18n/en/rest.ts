@@ -1,7 +1,7 @@
 export const rest = {
   label: 'Rest',
   over: 'Rest over',
-  openSession: 'Back to workout',
+  openSession: 'Resume',
   skip: 'Skip',
   shorten: 'Shorten rest by {{count}} seconds',
   extend: 'Extend rest by {{count}} seconds',

@@ -1,8 +1,4 @@
-// Replaces expo-notifications in `jest.mock`, with the scheduling rules of its native code.
 import { Platform } from 'react-native';
-
-export * from 'expo-notifications/build/NotificationChannelManager.types';
-export * from 'expo-notifications/build/Notifications.types';
 
 function createSystemState() {
   return {
@@ -34,7 +30,7 @@ async function deliverRequest(request) {
   if (behavior?.shouldShowBanner ?? true) shownRequests.push(request);
 }
 
-export async function scheduleNotificationAsync(request) {
+async function scheduleNotificationAsync(request) {
   const { date } = request.trigger;
   const triggerTimeMs = Platform.OS === 'ios' ? Math.floor(date / 1000) * 1000 : date;
   const delayMs = triggerTimeMs - Date.now();
@@ -43,34 +39,26 @@ export async function scheduleNotificationAsync(request) {
   setTimeout(() => deliverRequest(request), delayMs + notificationSystem.deliveryDelayMs);
 }
 
-export async function cancelScheduledNotificationAsync(identifier) {
-  notificationSystem.pendingRequests.delete(identifier);
-}
-
-export async function getAllScheduledNotificationsAsync() {
-  return [...notificationSystem.pendingRequests.values()];
-}
-
-export async function setNotificationChannelAsync(channelId, channel) {
-  notificationSystem.channels.set(channelId, channel);
-}
-
-export async function getPermissionsAsync() {
-  return notificationSystem.permission;
-}
-
-export async function getExactAlarmPermissionsAsync() {
-  return { granted: notificationSystem.hasExactAlarms };
-}
-
-export function setNotificationHandler(handler) {
-  notificationSystem.handler = handler;
-}
-
-export function addNotificationResponseReceivedListener(listener) {
-  notificationSystem.responseListener = listener;
-  return { remove: () => (notificationSystem.responseListener = undefined) };
-}
-
-export const dismissNotificationAsync = jest.fn();
-export const requestPermissionsAsync = jest.fn();
+/** Replaces expo-notifications in `jest.mock`, with the scheduling rules of its native code. */
+export const expoNotifications = {
+  AndroidImportance: { HIGH: 6 },
+  AndroidNotificationPriority: { HIGH: 'high' },
+  AndroidNotificationVisibility: { PUBLIC: 1 },
+  PermissionStatus: { GRANTED: 'granted' },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  scheduleNotificationAsync,
+  cancelScheduledNotificationAsync: async (id) => notificationSystem.pendingRequests.delete(id),
+  getAllScheduledNotificationsAsync: async () => [...notificationSystem.pendingRequests.values()],
+  dismissNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: async (id, channel) => notificationSystem.channels.set(id, channel),
+  getPermissionsAsync: async () => notificationSystem.permission,
+  getExactAlarmPermissionsAsync: async () => ({ granted: notificationSystem.hasExactAlarms }),
+  requestPermissionsAsync: jest.fn(),
+  setNotificationHandler(handler) {
+    notificationSystem.handler = handler;
+  },
+  addNotificationResponseReceivedListener(listener) {
+    notificationSystem.responseListener = listener;
+    return { remove: () => (notificationSystem.responseListener = undefined) };
+  },
+};
