@@ -1,4 +1,4 @@
-import { Text } from '@trisplit/ui';
+import { Text, useIsNarrowScreen } from '@trisplit/ui';
 import moment from 'moment';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
@@ -36,6 +36,7 @@ export function DateMarker({
   hasRing = false,
   emptyVariant = 'plain',
 }: DateMarkerProps) {
+  const isNarrowScreen = useIsNarrowScreen();
   const [firstDay, ...otherDays] = days;
   const circleStyle = firstDay
     ? getCircleStyle(firstDay, isPlanned)
@@ -43,7 +44,8 @@ export function DateMarker({
   return (
     <View
       className={twJoin(
-        'aspect-square w-full max-w-[42px] rounded-full border-2 p-0.5',
+        'rounded-full border-2',
+        isNarrowScreen ? 'size-9 p-px' : 'size-[42px] p-0.5',
         hasRing ? 'border-foreground' : 'border-transparent',
       )}
     >
@@ -54,7 +56,7 @@ export function DateMarker({
           {moment.utc(date).date()}
         </Text>
       </View>
-      <View className="absolute -right-0.5 -bottom-0.5 flex-row">
+      <View className="absolute -right-1 -bottom-1 flex-row">
         {otherDays.map((day) => (
           <View
             key={day}

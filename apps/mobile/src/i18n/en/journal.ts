@@ -13,7 +13,7 @@ export const journal = {
   },
   empty: {
     title: 'No workouts yet',
-    message: 'Finish a workout and it shows up here, with every set.',
+    message: 'Every workout you finish shows up here.',
     start: 'Start a workout',
     import: 'Import workouts',
     dateTitle: 'No workout on this day',

@@ -23,10 +23,10 @@ export function SetRow({ exercise, entry, onPress }: SetRowProps) {
       <Text variant="caption" color="muted" className="grow">
         {setName}
       </Text>
-      <Text isTabular variant="label" color={valueColor}>
+      <Text variant="label" color={valueColor}>
         {weight}
       </Text>
-      <Text isTabular variant="label" color={valueColor} className="min-w-[24%] text-right">
+      <Text variant="label" color={valueColor} className="min-w-[24%] text-right">
         {reps}
       </Text>
       <Icon icon={Pencil} size={14} color="muted" />
