@@ -1,6 +1,7 @@
 import { Button } from '@trisplit/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { SessionCalendar } from '@/components/calendar/SessionCalendar';
 import { readCalendarEntries } from '@/data/sessionsByDate';
 import { getMonthStart } from '@/domain/localDate';
@@ -22,14 +23,17 @@ export function DateForm({ initialDate, onSave }: DateFormProps) {
   const isChanged = date !== initialDate;
   return (
     <>
-      <SessionCalendar
-        monthStart={monthStart}
-        entries={entries}
-        selectedDate={date}
-        maxDate={today}
-        onSelectMonth={setMonthStart}
-        onSelectDate={setDate}
-      />
+      {/* The height of a six-week month, so that the arrows do not move as the month changes. */}
+      <View className="min-h-[377px]">
+        <SessionCalendar
+          monthStart={monthStart}
+          entries={entries}
+          selectedDate={date}
+          maxDate={today}
+          onSelectMonth={setMonthStart}
+          onSelectDate={setDate}
+        />
+      </View>
       <Button
         label={
           isChanged
