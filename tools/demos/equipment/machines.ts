@@ -19,7 +19,7 @@ import {
   type Matrix4,
   type Point,
 } from '../math';
-import { BASE_HEIGHT, createAxle, createBeams, createFloorRail, createTubes } from './frames';
+import { BASE_HEIGHT, createAxle, createBeams, createTubes } from './frames';
 
 const PLATE_COUNT = 11;
 const RESTING_PLATE_COUNT = 5;

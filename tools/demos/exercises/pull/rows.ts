@@ -84,11 +84,10 @@ export const ROW_DEMOS: DemosBySlug = {
     getPose(phase) {
       const pose: Pose = {
         pelvis: [0, 91, -22],
-        pitch: 84,
+        pitch: 82.5,
         spineFlexion: -5,
-        spineTwist: lerp(-4, 9, phase),
         shoulderOffset: [0, 0, lerp(2.5, -2.5, phase)],
-        grip: [24, 86, 4],
+        grip: [24, 85, 0],
         thumbAxis: [0, 0, 1],
         elbowPole: [0.15, 0.6, -1],
         ankle: [24, 9, -28],

@@ -7,7 +7,6 @@ export const SHOULDER_PRESS_DEMOS: DemosBySlug = {
   'overhead-press': {
     view: { azimuth: 26, elevation: 12 },
     stillPhase: 0.66,
-    stillMinY: 80,
     getPose(phase) {
       // The head moves back under the bar once the bar has passed it.
       const lockout = smoothstep(phase, 0.5, 1);
