@@ -10,7 +10,8 @@ import { useSetting } from '../useSetting';
 import { PresetChips } from './PresetChips';
 
 const PRESETS_BY_UNIT = { kg: [1, 1.25, 2.5, 5], lb: [1, 2.5, 5, 10] };
-const STEP_BY_UNIT = { kg: 0.25, lb: 0.5 };
+/** In the display unit. */
+const FIELD_STEP = 0.25;
 
 type DefaultIncrementFormProps = {
   initialIncrementKg: number;
@@ -34,7 +35,7 @@ function DefaultIncrementForm({ initialIncrementKg, onSave }: DefaultIncrementFo
         label={t('settings.increment.field')}
         inputMode="decimal"
         field={field}
-        step={{ value: STEP_BY_UNIT[unit], label: formatAmount(STEP_BY_UNIT[unit]) }}
+        step={{ value: FIELD_STEP, label: formatAmount(FIELD_STEP) }}
         onSubmitEditing={saveIncrement}
       />
       <PresetChips field={field} values={PRESETS_BY_UNIT[unit]} formatLabel={formatAmount} />
