@@ -105,4 +105,19 @@ export const JOURNAL_SCENES: Scenes = {
     prepare: openJournal(LEGS_SESSION, 'Edit workout', 'Delete workout'),
     expectedText: 'Delete Legs on 21 Jan 2027?',
   },
+  'history-missing': {
+    async prepare(page) {
+      await openJournal(LEGS_SESSION, /^Squat/)(page);
+      await pressControl(page, 'tab', 'History');
+      await pressButtons(
+        page,
+        /^Yesterday/,
+        'Edit workout',
+        'Delete workout',
+        'Delete workout',
+        'Back',
+      );
+    },
+    expectedText: 'This workout was deleted',
+  },
 };
