@@ -171,4 +171,17 @@ export const PROGRAM_SCENES: Scenes = {
     },
     expectedText: 'Discard your changes?',
   },
+  'program-form-edit': {
+    scenario: 'custom-names',
+    async prepare(page) {
+      await openProgram(page, /^Müller/, 'Edit exercise');
+      await getControl(page, 'button', 'Delete exercise').scrollIntoViewIfNeeded();
+    },
+    expectedText: 'Load type',
+  },
+  'program-form-delete': {
+    scenario: 'custom-names',
+    prepare: (page) => openProgram(page, /^Half-Kneeling/, 'Edit exercise', 'Delete exercise'),
+    expectedText: /The 3 sets you logged/,
+  },
 };

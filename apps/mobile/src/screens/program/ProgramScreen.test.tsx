@@ -1,5 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { clearDay, getPushNames } from '@test/programBuilders';
+import { buildSets } from '@test/builders';
+import {
+  addCustomExercise,
+  clearDay,
+  completePushSession,
+  getPushNames,
+} from '@test/programBuilders';
 import {
   advanceTime,
   fillField,
@@ -8,6 +14,7 @@ import {
   pressControl,
   renderApp,
 } from '@test/renderApp';
+import { addSlot } from '@/application/program/dayOperations';
 
 async function renderProgram(prepareData?) {
   const app = await renderApp(prepareData);
@@ -146,5 +153,21 @@ describe('exercise form', () => {
     await pressButton('Keep editing');
 
     expect(screen.getByDisplayValue('Sled Push')).toBeOnTheScreen();
+  });
+
+  it('deletes an exercise with history after a confirmation that counts its sets', async () => {
+    await renderProgram(async (context) => {
+      const { id } = await addCustomExercise(context);
+      addSlot(context, 'push', id);
+      completePushSession(context, id, buildSets(30, [10, 10]));
+    });
+    await pressButton(/^Landmine Press/);
+    await pressButton('Edit exercise');
+    await pressButton('Delete exercise');
+    expect(screen.getByText(/The 2 sets you logged stay in your history/)).toBeOnTheScreen();
+
+    await pressButton('Delete');
+
+    expect(screen.getByText('6 exercises · 18 sets')).toBeOnTheScreen();
   });
 });
