@@ -1,5 +1,5 @@
 import { createTestContext } from '@test/createTestContext';
-import { describeSkippedRows } from '@/application/csv/csvMessages';
+import { describeSkippedRows } from '@/i18n/describeCsvFaults';
 import { commitImport } from '@/application/csv/importOperations';
 import { previewImport } from '@/application/csv/previewImport';
 import { readCsvDocument } from '@/application/csv/readCsvDocument';
@@ -32,11 +32,14 @@ export async function checkImport(
   }
 
   const preview = previewImport(context.database, document, answers.unit, dateOrder);
-  for (const { isFault, title, detail } of describeSkippedRows(preview.skippedRowNumbers)) {
-    if (isFault) printWarning(`${i18n.t('csv.skipped.title')}: ${title}. ${detail}`);
-  }
+  const faultMessages = describeSkippedRows(preview.skippedRowNumbers)
+    .filter(({ isFault }) => isFault || preview.sessions.length === 0)
+    .map(({ title, detail }) => `${title}: ${detail}.`);
   if (preview.sessions.length === 0)
-    throw new BlockedImportError(i18n.t('csv.preview.noWorkoutsMessage'));
+    throw new BlockedImportError(
+      [i18n.t('csv.preview.noWorkoutsMessage'), ...faultMessages].join(' '),
+    );
+  for (const message of faultMessages) printWarning(`${i18n.t('csv.skipped.title')}. ${message}`);
 
   commitImport(context, document, planImport(preview, DEFAULT_CHOICES));
   return readHistoryTotals(context.database);

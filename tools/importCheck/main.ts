@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { describeCsvError } from '@/application/csv/csvMessages';
+import { describeCsvError } from '@/i18n/describeCsvFaults';
 import { parseEnum, parseUnit } from '@/domain/csv/cellValues';
 import { DATE_ORDERS } from '@/domain/csv/parseDates';
 import { runFileCheck } from '../runFileCheck';

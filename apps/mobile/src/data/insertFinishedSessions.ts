@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { sumBy } from '@/domain/collections';
 import { DEFAULT_PRESCRIPTION } from '@/domain/defaults';
 import type { Session, SessionExercise, SetEntry } from '@/domain/model';
 import { NO_REST } from '@/domain/restTimer';
@@ -18,12 +19,28 @@ export type FinishedSessionDraft = Pick<
   exercises: { exerciseId: string; sets: SetDraft[] }[];
 };
 
+/**
+ * Returns a function that hands out `count` new ids in ascending order. Rows with ascending ids
+ * fill each index page once, so a large insert does not outgrow SQLite's page cache.
+ */
+function createIdSequence(count: number, createId: () => string): () => string {
+  const ids = Array.from({ length: count }, () => createId())
+    .sort()
+    .reverse();
+  return () => ids.pop() ?? createId();
+}
+
+const countRows = ({ exercises }: FinishedSessionDraft) =>
+  1 + sumBy(exercises, ({ sets }) => 1 + sets.length);
+
 /** Inserts `drafts` as finished sessions with their totals. Call it inside a transaction. */
 export function insertFinishedSessions(
   database: Database,
   drafts: Iterable<FinishedSessionDraft>,
   createId: () => string,
 ): void {
+  const allDrafts = [...drafts];
+  const getNextId = createIdSequence(sumBy(allDrafts, countRows), createId);
   const exercisesById = new Map(readExercises(database).map((exercise) => [exercise.id, exercise]));
   const insertSessionRow = prepareInsert(database, sessions);
   const insertSessionExerciseRow = prepareInsert(database, sessionExercises);
@@ -32,7 +49,7 @@ export function insertFinishedSessions(
   function insertSets({ id, sessionId, exerciseId }: SessionExercise, sets: SetDraft[]) {
     sets.forEach(({ reps, weightKg, isWarmup }, setIndex) =>
       insertSetEntryRow({
-        id: createId(),
+        id: getNextId(),
         sessionId,
         sessionExerciseId: id,
         exerciseId,
@@ -46,11 +63,11 @@ export function insertFinishedSessions(
     );
   }
 
-  for (const { exercises, ...sessionFields } of drafts) {
+  for (const { exercises, ...sessionFields } of allDrafts) {
     const session = {
       ...sessionFields,
       ...NO_REST,
-      id: createId(),
+      id: getNextId(),
       state: 'finished' as const,
       finishedAt: moment(sessionFields.startedAt)
         .add(sessionFields.durationSec ?? 0, 'seconds')
@@ -62,9 +79,9 @@ export function insertFinishedSessions(
       const derivedFields = deriveSessionExerciseFields(session, workingSets, loadType);
       const weightKg = derivedFields.topSetWeightKg ?? 0;
       const row: SessionExercise = {
+        id: getNextId(),
         ...DEFAULT_PRESCRIPTION,
         ...derivedFields,
-        id: createId(),
         sessionId: session.id,
         exerciseId,
         slotId: null,

@@ -2,14 +2,15 @@ import { addFinishedSession, getActiveExercise, getSlot } from '@test/builders';
 import { createTestContext, type TestContext } from '@test/createTestContext';
 import { buildStrongCsv, type StrongRow } from '@test/fixtures/csvFixtures';
 import { importCsv, previewCsv } from '@test/importCsv';
-import { readExercises } from '@/data/exercises';
+import { insertExercise, readExercises } from '@/data/exercises';
 import { readFinishedSessions } from '@/data/historyExport';
 import { findSessionDetail } from '@/data/sessionDetails';
 import { readSourceFileSummaries } from '@/data/sourceFiles';
 import { DEFAULT_CHOICES, planImport } from '@/domain/csv/planImport';
+import { createExercise } from '@/domain/defaults';
 import { swapExercise } from '../program/swapExercise';
 import { startSession } from '../session/sessionLifecycle';
-import { undoImport } from './importOperations';
+import { commitImport, undoImport } from './importOperations';
 import { applyWeightSuggestions, readWeightSuggestions } from './programWeights';
 import { readCsvDocument } from './readCsvDocument';
 
@@ -54,6 +55,18 @@ it('creates one custom exercise for all spellings of an unknown name', async () 
   expect(readCustomExercises()).toMatchObject([
     { name: 'Zercher Squat', category: 'legs', loadType: 'external' },
   ]);
+});
+
+it('reuses an exercise that was created after the preview', async () => {
+  const { document, plan } = await previewRows([{ exercise: 'Zercher Squat' }]);
+  insertExercise(
+    context.database,
+    createExercise({ id: 'custom', name: 'Zercher squat', createdAt: new Date() }),
+  );
+
+  commitImport(context, document, plan);
+
+  expect(readCustomExercises()).toMatchObject([{ id: 'custom' }]);
 });
 
 it('writes nothing when a statement fails', async () => {

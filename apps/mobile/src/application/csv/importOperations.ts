@@ -1,9 +1,10 @@
 import { requireRow } from '@/data/database';
-import { insertExercise } from '@/data/exercises';
+import { insertExercise, readExercises } from '@/data/exercises';
 import { insertFinishedSessions, type FinishedSessionDraft } from '@/data/insertFinishedSessions';
 import { deleteSourceFile, insertSourceFile } from '@/data/sourceFiles';
 import { groupBy } from '@/domain/collections';
 import type { CsvSet } from '@/domain/csv/collectSessions';
+import { createExerciseMatcher } from '@/domain/csv/createExerciseMatcher';
 import type { ExerciseMatch, ImportPlan } from '@/domain/csv/planImport';
 import { createExercise } from '@/domain/defaults';
 import type { SourceFile } from '@/domain/model';
@@ -45,10 +46,15 @@ export function commitImport(
 
   runTransaction(context, () => {
     insertSourceFile(database, sourceFile);
+    // The user can create an exercise from the picker after the preview has matched the names.
+    const matchExercise = createExerciseMatcher(
+      readExercises(database).filter(({ isCustom }) => isCustom),
+    );
     const exerciseIds = new Map(
       plan.matches.map((match) => [
         match.csvExercise,
-        match.exercise?.id ?? insertImportedExercise(context, match, sourceFile),
+        (match.exercise ?? matchExercise(match.csvExercise))?.id ??
+          insertImportedExercise(context, match, sourceFile),
       ]),
     );
     const getExerciseId = ({ exercise }: CsvSet) =>

@@ -1,8 +1,6 @@
 import type { Database } from '@/data/database';
 import { readProgramSlots, updateProgramSlot, type ProgramSlotDetail } from '@/data/programSlots';
-import { updateSessionExercise } from '@/data/sessionExercises';
 import { findLatestTopSet } from '@/data/sourceFiles';
-import { getFollowedSlotId } from '@/domain/activeExercise';
 import { DAYS } from '@/domain/model';
 import { isSameWeight, isWeightUnset } from '@/domain/weight';
 import type { AppContext } from '../AppContext';
@@ -26,13 +24,8 @@ export function readWeightSuggestions(
 }
 
 export function applyWeightSuggestions(context: AppContext, suggestions: WeightSuggestion[]): void {
-  const { database, store } = context;
-  const activeExercises = store.getState().activeSession?.exercises ?? [];
   editProgram(context, () => {
-    for (const { slot, weightKg } of suggestions) {
-      updateProgramSlot(database, slot.id, { weightKg });
-      const activeExercise = activeExercises.find((row) => getFollowedSlotId(row) === slot.id);
-      if (activeExercise) updateSessionExercise(database, activeExercise.id, { weightKg });
-    }
+    for (const { slot, weightKg } of suggestions)
+      updateProgramSlot(context.database, slot.id, { weightKg });
   });
 }

@@ -1,11 +1,10 @@
+import { BYTES_PER_MB } from '@/domain/backup/backupFile';
 import { CsvError, MAX_CSV_SIZE_MB } from '@/domain/csv/CsvError';
 import { parseCsvFile, type CsvFile } from '@/domain/csv/parseCsvFile';
 import type { PickedDocument } from '@/services/DocumentExchange';
 import type { AppContext } from '../AppContext';
 
 export type CsvDocument = CsvFile & { name: string };
-
-const BYTES_PER_MB = 1024 * 1024;
 
 /** Reads and parses `document` without writing. Rejects with `CsvError` when it is unusable. */
 export async function readCsvDocument(

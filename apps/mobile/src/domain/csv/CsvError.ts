@@ -1,6 +1,6 @@
 export const MAX_CSV_SIZE_MB = 25;
 
-export type CsvFailure =
+type CsvFailure =
   | { code: 'tooLarge' | 'empty' | 'notText' | 'notUtf8' | 'noRows' }
   | { code: 'missingColumns'; columnNames: string[] }
   | { code: 'unclosedQuote'; rowNumber: number };

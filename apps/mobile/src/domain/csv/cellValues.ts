@@ -30,8 +30,9 @@ export function parseNumber(text: string, delimiter: string): number | null {
 }
 
 export function parseUnit(text: string): Unit | undefined {
-  if (/^(kgs?|kilo(gram)?s?)\.?$/i.test(text)) return 'kg';
-  return /^(lbs?|pounds?)\.?$/i.test(text) ? 'lb' : undefined;
+  const unitName = text.normalize('NFKC');
+  if (/^(kgs?|kilo(gram)?s?)\.?$/i.test(unitName)) return 'kg';
+  return /^(lbs?|pounds?)\.?$/i.test(unitName) ? 'lb' : undefined;
 }
 
 /** Returns the element of `values` that `text` spells, ignoring letter case and punctuation. */

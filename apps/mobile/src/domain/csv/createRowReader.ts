@@ -1,13 +1,13 @@
 import { getNameKey } from '../exerciseName';
 import { isInRange, LOGGED_REPS_RANGE, NAME_LENGTH_RANGE } from '../limits';
-import type { Unit } from '../model';
-import { convertToKg } from '../weight';
-import { parseEnum, parseNumber, parseUnit, truncateText, unescapeFormula } from './cellValues';
-import type { CsvField } from './csvFormats';
+import { alignCells } from './alignCells';
+import { parseEnum, parseNumber, truncateText, unescapeFormula } from './cellValues';
+import type { CellGetter } from './csvFormats';
 import { describeExercise, EXERCISE_ORIGINS, type CsvExercise } from './describeExercise';
 import type { CsvHeader } from './findHeader';
 import { memoizeByText } from './memoizeByText';
 import type { CsvRecord } from './parseRecords';
+import { readWeight, type CsvWeight } from './readWeight';
 
 export const SKIP_REASONS = [
   'malformedRow',
@@ -20,9 +20,6 @@ export const SKIP_REASONS = [
   'noReps',
 ] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
-
-/** `unit` is null when the file does not state it. */
-type CsvWeight = { weight: number; unit: Unit | null };
 
 /** The cells that describe the session of a row. */
 export type CsvSessionCells = Record<
@@ -43,40 +40,7 @@ export type CsvRow = {
   set: (CsvWeight & { reps: number }) | SkipReason;
 };
 
-type CellGetter = (field: CsvField) => string;
-
 const CONTROL_OR_SPACE = /[\p{Cc}\s]+/gu;
-/** FitNotes rounds its converted column to two decimals. */
-const CONVERSION_TOLERANCE_KG = 0.01;
-
-const isPlateMultiple = (weight: number) => Number.isInteger(weight * 4);
-
-/** Returns the weight that the user typed, of a row that states it in both units. */
-function chooseTypedWeight(weightKg: number, weightLb: number): CsvWeight {
-  const isConvertedFromLb =
-    !isPlateMultiple(weightKg) &&
-    isPlateMultiple(weightLb) &&
-    Math.abs(convertToKg(weightLb, 'lb') - weightKg) < CONVERSION_TOLERANCE_KG;
-  return isConvertedFromLb || weightKg === 0
-    ? { weight: weightLb, unit: 'lb' }
-    : { weight: weightKg, unit: 'kg' };
-}
-
-/** Returns undefined when the weight or its unit is unreadable. An empty cell is weight 0. */
-function readWeight(getCell: CellGetter, delimiter: string): CsvWeight | undefined {
-  const readNumber = (field: CsvField) =>
-    getCell(field) ? parseNumber(getCell(field), delimiter) : undefined;
-  const weightKg = readNumber('weightKg');
-  const weightLb = readNumber('weightLb');
-  const weight = readNumber('weight');
-  if (weightKg === null || weightLb === null || weight === null) return undefined;
-  if (weightLb) return chooseTypedWeight(weightKg ?? 0, weightLb);
-  if (!weight) return { weight: weightKg ?? 0, unit: 'kg' };
-
-  const unitText = getCell('weightUnit');
-  const unit = unitText ? parseUnit(unitText) : null;
-  return unit === undefined ? undefined : { weight, unit };
-}
 
 function readSet(getCell: CellGetter, { source, delimiter }: CsvHeader): CsvRow['set'] {
   const repsText = getCell('reps');
@@ -88,29 +52,6 @@ function readSet(getCell: CellGetter, { source, delimiter }: CsvHeader): CsvRow[
   if (!isInRange(reps, LOGGED_REPS_RANGE)) return 'repsOutOfRange';
   const weight = readWeight(getCell, delimiter);
   return weight ? { weight: weight.weight, unit: weight.unit, reps } : 'invalidWeight';
-}
-
-/** Returns the cells of `record` aligned with the header, or undefined when they cannot be. */
-function alignCells({ cells, hasQuoteError }: CsvRecord, header: CsvHeader): string[] | undefined {
-  const { source, delimiter, columnCount, columnIndices } = header;
-  const { exercise: exerciseIndex = 0, reps: repsIndex = 0 } = columnIndices;
-  const extraCount = cells.length - columnCount;
-  if (extraCount === 0) return cells;
-  if (hasQuoteError) return undefined;
-  if (extraCount < 0) return cells.length > repsIndex ? cells : undefined;
-
-  // FitNotes does not quote a delimiter in an exercise name, which shifts text into the weight.
-  const weightIndex = columnIndices.weight ?? columnIndices.weightKg ?? columnIndices.weightLb ?? 0;
-  const weightText = cells[weightIndex]?.trim() ?? '';
-  const isShifted = weightText !== '' && parseNumber(weightText, delimiter) === null;
-  const joinCells = (index: number) => [
-    ...cells.slice(0, index),
-    cells.slice(index, index + extraCount + 1).join(delimiter),
-    ...cells.slice(index + extraCount + 1),
-  ];
-  if (source === 'fitnotes' && isShifted) return joinCells(exerciseIndex);
-  if (source === 'fitnotes' && cells.at(-1)) return joinCells(columnCount - 1);
-  return undefined;
 }
 
 /** Returns the function that converts a record below `header` to a row, or to undefined if malformed. */

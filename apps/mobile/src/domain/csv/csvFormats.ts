@@ -26,6 +26,9 @@ export type CsvField =
   | 'weightLb'
   | 'reps';
 
+/** Returns the trimmed cell of a row for `field`; empty when the file has no such column. */
+export type CellGetter = (field: CsvField) => string;
+
 export type CsvFormat = {
   source: ImportSource;
   /** The column names of each field. Letter case, accents and punctuation are not compared. */

@@ -11,7 +11,6 @@ import 'moment/locale/fi';
 import 'moment/locale/fr';
 import 'moment/locale/he';
 import 'moment/locale/hi';
-import 'moment/locale/hr';
 import 'moment/locale/hu';
 import 'moment/locale/id';
 import 'moment/locale/it';
@@ -29,6 +28,8 @@ import 'moment/locale/sv';
 import 'moment/locale/tr';
 import 'moment/locale/uk';
 import 'moment/locale/zh-cn';
+// Last, because the earlier locale wins a tie and Croatian reuses Polish and Czech month names.
+import 'moment/locale/hr';
 import { createIndices } from '../collections';
 import { getNameKey } from '../exerciseName';
 import { memoizeByText } from './memoizeByText';

@@ -3,13 +3,13 @@ import {
   EQUIPMENT_TYPES,
   LOAD_TYPES,
   MUSCLES,
-  type Category,
   type Exercise,
   type LoadType,
 } from '../model';
 import { parseEnum } from './cellValues';
-import type { CsvField } from './csvFormats';
+import type { CellGetter } from './csvFormats';
 import { getTerms } from './exerciseTerms';
+import { inferCategory } from './inferCategory';
 
 export const EXERCISE_ORIGINS = ['catalog', 'custom', 'deleted'] as const;
 type ExerciseOrigin = (typeof EXERCISE_ORIGINS)[number];
@@ -30,39 +30,9 @@ export type CsvExercise = ExerciseDescription & {
   origin: ExerciseOrigin | null;
 };
 
-/**
- * Word beginnings of movements and muscle groups in English, Spanish, Portuguese, German, French
- * and Italian. The first rule that matches decides, so a leg curl is not pull.
- */
-const CATEGORY_RULES: [Category, RegExp][] = [
-  ['none', /\b(cardio|stretch|rowing|snatch|clean)/],
-  [
-    'core',
-    /\b(ab\b|abdom|core|crunch|situp|plan[kc]|twist|oblique|(leg|knee) raise|toe|bauch|levantamiento (pierna|rodilla)|elevacao perna|beinheben)/,
-  ],
-  ['push', /\b(tricep|trizep|tricip|upright|skullcrusher)/],
-  [
-    'legs',
-    /\b(leg\b|squat|lunge|cal[fv]|glut|hip\b|hamstring|quad|a[bd]du[ck]|stepup|romanian|rdl|tib|pierna|sentadilla|zancada|gemelo|cadera|perna|agachamento|afundo|panturrilha|cadeira|flexora|pelvica|bein|kniebeug|waden|ausfall|jambe|fente|mollet|cuisse|affond|polpacc)/,
-  ],
-  [
-    'pull',
-    /\b(back\b|bicep|bizep|bicip|forearm|row\b|pull|chinup|curl|shrug|lat\b|trap|rear|reverse.*(fly|pec)|deadlift|remo\b|jalon|dominada|muerto|remada|puxada|rosca|terra|ruder|latzug|klimmz|kreuzheb|tirage|traction|rematore|trazion|stacco)/,
-  ],
-  [
-    'push',
-    /\b(chest|shoulder|press|push|bench|dip\b|fly|pec|crossover|(lateral|front|side).*raise|jerk|pecho|hombro|apertura|fondo|flexion|supino|desenvolvimento|crucifixo|eleva\w* lateral|brust|schulter|\w*drucken|seitheben|developpe|ecarte|pompe|panca|alzate)/,
-  ],
-];
-
 const ASSISTED_PATTERN =
   /\b(ass?ist|unterstutz|geassisteerd|wspomag|destekli)|ассист|поддержк|гравитрон|アシスト|어시스트|辅助|輔助/;
 const BODYWEIGHT_PATTERN = /\b(weighted|pullup|chinup|pushup|situp|dip|dominada|peso anadido)\b/;
-
-function inferCategory(text: string): Category | undefined {
-  const terms = getTerms(text).join(' ');
-  return CATEGORY_RULES.find(([, pattern]) => pattern.test(terms))?.[0];
-}
 
 function inferLoadType(terms: string[], equipment: Exercise['equipment']): LoadType | null {
   const text = terms.join(' ');
@@ -80,10 +50,7 @@ const parseMuscles = (text: string) =>
   text.split(/\s+/).flatMap((word) => parseEnum(word, MUSCLES) ?? []);
 
 /** Describes the exercise `name` from the cells of its first row and, where they are silent, its name. */
-export function describeExercise(
-  name: string,
-  getCell: (field: CsvField) => string,
-): ExerciseDescription {
+export function describeExercise(name: string, getCell: CellGetter): ExerciseDescription {
   const terms = getTerms(name);
   const categoryText = getCell('category');
   const statedLoadType = parseEnum(getCell('loadType'), LOAD_TYPES);

@@ -7,13 +7,13 @@ import { FORMULA_PATTERN } from './cellValues';
 import { TRISPLIT_COLUMN_NAMES as NAMES } from './csvFormats';
 import { getExerciseOrigin } from './describeExercise';
 
-export type ExportedSet = Pick<SetEntry, 'setIndex' | 'isWarmup' | 'reps' | 'weightKg'> & {
+type ExportedSet = Pick<SetEntry, 'setIndex' | 'isWarmup' | 'reps' | 'weightKg'> & {
   exercise: Exercise;
 };
 
-export type ExportedSession = Session & { sessionNumber: number; sets: ExportedSet[] };
+type ExportedSession = Session & { sessionNumber: number; sets: ExportedSet[] };
 
-export type DecimalSeparator = '.' | ',';
+type DecimalSeparator = '.' | ',';
 
 type RowValues = {
   session: ExportedSession;

@@ -29,6 +29,7 @@ describe('layouts', () => {
     ['an uppercase header', (text) => text.replace(/.*/, (line) => line.toUpperCase())],
     ['blank rows', (text) => text.replaceAll('\n', '\n\n,,,\n')],
     ['a title above the header', (text) => `My log, 2026\n\n${text}`],
+    ['a unit in the weight cells', (text) => text.replaceAll('62.5', '62.5 kg')],
     ['dotted dates', (text) => text.replaceAll('2026-12-25', '25.12.2026')],
   ])('gives the same result with %s', async (_, resaveText) => {
     const text = buildStrongCsv([{ setOrder: 'W' }, {}]);
@@ -49,8 +50,14 @@ describe('layouts', () => {
     expect(skippedRowNumbers).toEqual({ invalidReps: [5002] });
   });
 
-  it('joins a FitNotes exercise name with an unquoted comma', async () => {
-    const { sets } = await parseText(`${FITNOTES_HEADER}\n2026-12-25,Row, Wide Grip,Back,40,9,,,`);
+  it.each([
+    ['as exported', `${FITNOTES_HEADER}\n2026-12-25,Row, Wide Grip,Back,40,9,,,`],
+    [
+      'as padded by a spreadsheet',
+      `${FITNOTES_HEADER.replaceAll(',', ';')};\n2026-12-25;Row; Wide Grip;Back;40;9;;;`,
+    ],
+  ])('joins a FitNotes exercise name with an unquoted comma, %s', async (_, text) => {
+    const { sets } = await parseText(text);
 
     expect(sets).toMatchObject([{ exercise: { name: 'Row, Wide Grip' }, weightKg: 40, reps: 9 }]);
   });

@@ -46,6 +46,10 @@ it('parses an abbreviation that moment does not list', () => {
   expect(readDates('7 sept 2023, 09:05')).toEqual(['2023-09-07 09:05']);
 });
 
+it('prefers Polish when the file does not tell it from Croatian', () => {
+  expect(readDates('7 lip 2023, 09:05')).toEqual(['2023-07-07 09:05']);
+});
+
 it('parses 12 AM as midnight', () => {
   expect(readDates('Jul 28, 2026, 12:49 AM')).toEqual(['2026-07-28 00:49']);
 });

@@ -17,7 +17,7 @@ export type ExerciseMatch = {
 };
 
 /** The user's changes to the defaults of the preview. */
-export type ImportChoices = {
+type ImportChoices = {
   /** By `CsvExercise.key`. Null creates an exercise. */
   exercisesByKey: ReadonlyMap<string, Exercise | null>;
   /** By `DayQuestion.key`. */

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeCsvError } from '@/application/csv/csvMessages';
+import { describeCsvError } from '@/i18n/describeCsvFaults';
 import { readCsvDocument, type CsvDocument } from '@/application/csv/readCsvDocument';
 import { useAppContext } from '@/hooks/useAppContext';
 

@@ -25,7 +25,7 @@ export function ExerciseMatchRow({ match, onChoose }: ExerciseMatchRowProps) {
 
   function openPicker() {
     pickExercise({
-      title: t('csv.exercises.pickerTitle', { name: csvExercise.name }),
+      title: csvExercise.name,
       day: DAYS.find((day) => day === csvExercise.category),
       onSelect: (exerciseId) => onChoose(readExercise(database, exerciseId)),
     });

@@ -10,6 +10,7 @@ import type { CsvSession } from '@/domain/csv/collectSessions';
 import type { ImportSource } from '@/domain/csv/csvFormats';
 import { DURATION_SEC_RANGE, NOTE_LENGTH_RANGE } from '@/domain/limits';
 import { useFormatter } from '@/hooks/useFormatter';
+import { describeSkippedRows } from '@/i18n/describeCsvFaults';
 import { formatDateRange } from '../formatDateRange';
 
 const MAX_DURATION_HOURS = DURATION_SEC_RANGE.max / 3600;
@@ -49,7 +50,12 @@ export function PreviewSummary({ source, preview }: PreviewSummaryProps) {
     return <EmptyState {...emptyState} className="grow justify-center" />;
   }
 
+  const faultyRowCount = sumBy(
+    describeSkippedRows(preview.skippedRowNumbers),
+    ({ isFault, rowCount }) => (isFault ? rowCount : 0),
+  );
   const notices = [
+    faultyRowCount > 0 && t('csv.preview.faultyRows', { count: faultyRowCount }),
     duplicateSessionCount > 0 && duplicatesNotice,
     counts.cappedDurations > 0 &&
       t('csv.preview.cappedDurations', {
@@ -83,7 +89,7 @@ export function PreviewSummary({ source, preview }: PreviewSummaryProps) {
       </View>
       {notices.length > 0 && (
         <Text variant="caption" color="muted" className="pt-4">
-          {notices.join(' ')}
+          {notices.join('\n')}
         </Text>
       )}
     </InverseCard>

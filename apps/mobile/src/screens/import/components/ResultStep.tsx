@@ -1,6 +1,7 @@
 import {
   Badge,
   Button,
+  EmptyState,
   Icon,
   InverseCard,
   ListCard,
@@ -39,6 +40,7 @@ export function ResultStep({ result }: ResultStepProps) {
   const { database } = useAppContext();
   // Read once, so that the list stays during the exit transition after the weights are set.
   const [suggestions] = useState(() => readWeightSuggestions(database, result.sourceFileId));
+  const title = t('csv.result.title', { count: result.sessionCount });
   const closeScreen = () => navigation.goBack();
 
   function setProgramWeights() {
@@ -63,39 +65,44 @@ export function ResultStep({ result }: ResultStepProps) {
     );
   }
 
+  if (suggestions.length === 0) {
+    return (
+      <>
+        <ScreenContent className="justify-center">
+          <EmptyState icon={CircleCheck} title={title} message={t('csv.result.message')} />
+        </ScreenContent>
+        <ScreenFooter>
+          <Button label={t('common.done')} onPress={closeScreen} />
+        </ScreenFooter>
+      </>
+    );
+  }
+
   return (
     <>
       <ScreenContent>
         <InverseCard className="gap-3">
           <Icon icon={CircleCheck} size={32} color="accent-text" />
           <View accessible role="alert">
-            <Text variant="cardTitle">{t('csv.result.title', { count: result.sessionCount })}</Text>
+            <Text variant="cardTitle">{title}</Text>
             <Text variant="caption" color="muted">
               {t('csv.result.message')}
             </Text>
           </View>
         </InverseCard>
-        {suggestions.length > 0 && (
-          <Section title={t('csv.result.weightsTitle')}>
-            <SectionHint text={t('csv.result.weightsHint')} />
-            <ListCard>{suggestions.map(renderSuggestion)}</ListCard>
-          </Section>
-        )}
+        <Section title={t('csv.result.weightsTitle')}>
+          <SectionHint text={t('csv.result.weightsHint')} />
+          <ListCard>{suggestions.map(renderSuggestion)}</ListCard>
+        </Section>
       </ScreenContent>
       <ScreenFooter>
-        {suggestions.length > 0 ? (
-          <>
-            <Button label={t('csv.result.setWeights')} onPress={setProgramWeights} />
-            <Button
-              variant="ghost"
-              size="medium"
-              label={t('csv.result.keepWeights')}
-              onPress={closeScreen}
-            />
-          </>
-        ) : (
-          <Button label={t('common.done')} onPress={closeScreen} />
-        )}
+        <Button label={t('csv.result.setWeights')} onPress={setProgramWeights} />
+        <Button
+          variant="ghost"
+          size="medium"
+          label={t('csv.result.keepWeights')}
+          onPress={closeScreen}
+        />
       </ScreenFooter>
     </>
   );

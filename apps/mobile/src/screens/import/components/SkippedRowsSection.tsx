@@ -1,6 +1,6 @@
 import { Badge, ListCard, ListRow, Section } from '@trisplit/ui';
 import { useTranslation } from 'react-i18next';
-import { describeSkippedRows } from '@/application/csv/csvMessages';
+import { describeSkippedRows } from '@/i18n/describeCsvFaults';
 import type { SkippedRowNumbers } from '@/domain/csv/collectSessions';
 import { useFormatter } from '@/hooks/useFormatter';
 

@@ -2,7 +2,7 @@ import type { SkippedRowNumbers } from '@/domain/csv/collectSessions';
 import { SKIP_REASONS } from '@/domain/csv/createRowReader';
 import { CsvError, MAX_CSV_SIZE_MB } from '@/domain/csv/CsvError';
 import { LOGGED_REPS_RANGE, WEIGHT_KG_RANGE } from '@/domain/limits';
-import { i18n } from '@/i18n/i18n';
+import { i18n } from './i18n';
 
 const MAX_LISTED_ROW_COUNT = 20;
 
