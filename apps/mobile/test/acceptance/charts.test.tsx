@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { addFinishedSession, buildSets, getSlot } from '@test/builders';
 import { getButton, pressButton, pressControl, renderApp } from '@test/renderApp';
+import { setTimeZone } from '@test/setTimeZone';
 import moment from 'moment';
 import { swapExercise } from '@/application/program/swapExercise';
 import { getCatalogExerciseId } from '@/data/catalog/catalog';
 
 const getChart = () => screen.getByRole('adjustable');
+
+afterEach(() => setTimeZone('Europe/Copenhagen'));
 
 it('acceptance 8: the chart of a swapped exercise keeps its data', async () => {
   await renderApp((context) => {
@@ -35,3 +38,23 @@ it('acceptance 9: sessions 2 and 5 months ago are one point in 3M and two in 6M'
   await pressControl('radio', '6M');
   expect(getChart()).toHaveAccessibleName(/^Chart of 2 workouts from 22 Aug 2026 to 22 Nov 2026/);
 });
+
+it.each([
+  ['Europe/Copenhagen', -60],
+  ['America/Los_Angeles', 480],
+])(
+  'plots sessions from Copenhagen on their own dates in %s',
+  async (timeZone, expectedOffsetMin) => {
+    await renderApp((context) => {
+      for (const startTime of ['2024-10-05T00:30+02:00', '2024-10-27T23:30+01:00'])
+        addFinishedSession(context, { startedAt: new Date(startTime) });
+      setTimeZone(timeZone);
+    });
+
+    await pressControl('tab', 'Charts');
+
+    expect(new Date().getTimezoneOffset()).toBe(expectedOffsetMin);
+    expect(getChart()).toHaveAccessibleName(/^Chart of 2 workouts from 5 Oct 2024 to 27 Oct 2024/);
+    expect(screen.getByText('5 Oct', { includeHiddenElements: true })).toBeOnTheScreen();
+  },
+);

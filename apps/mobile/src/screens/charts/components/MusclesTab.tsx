@@ -7,7 +7,7 @@ import { useAppState } from '@/hooks/useAppState';
 import { useQuery } from '@/hooks/useQuery';
 import { readMuscleWeek } from '../readMuscleWeek';
 import { EmptyPeriod } from './EmptyPeriod';
-import { MuscleBars } from './MuscleBars';
+import { MusclesCard } from './MusclesCard';
 import { WeekStepper } from './WeekStepper';
 
 export function MusclesTab() {
@@ -20,7 +20,7 @@ export function MusclesTab() {
     <>
       <WeekStepper week={week} today={today} onChange={setSelectedDate} />
       {week.setCount > 0 ? (
-        <MuscleBars muscleSetCounts={week.muscleSetCounts} />
+        <MusclesCard muscleSetCounts={week.muscleSetCounts} />
       ) : (
         <Card>
           <EmptyPeriod

@@ -1,35 +1,20 @@
-import { Text, useIsNarrowScreen } from '@trisplit/ui';
+import { Text } from '@trisplit/ui';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ChartPoint } from '@/domain/chartPoints';
 import { findMaxBy } from '@/domain/collections';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ChartPanel } from '../chartPanel';
 import { describeChart, describePoint } from '../describeChart';
 import { buildChartLayout } from '../geometry/chartLayout';
+import { usePanelSize } from '../usePanelSize';
 import { useScrubGesture } from '../useScrubGesture';
 import { ChartReadout } from './ChartReadout';
 import { PanelPlot } from './PanelPlot';
 import { TimeAxis } from './TimeAxis';
 
-/** From the screen's edge to the chart: the gutter and the card's padding, less the chart's margin. */
-const SIDE_OFFSET = 20 + 16 - 10;
-const PANEL_HEIGHTS = { regular: 212, narrowScreen: 164, stacked: 116 };
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-/** Derives the width from the screen, because measuring it would leave the first frame empty. */
-function useChartWidth(): number {
-  const { left, right } = useSafeAreaInsets();
-  return useSafeAreaFrame().width - left - right - 2 * SIDE_OFFSET;
-}
-
-function usePanelHeight(panelCount: number): number {
-  const isNarrowScreen = useIsNarrowScreen();
-  if (panelCount > 1) return PANEL_HEIGHTS.stacked;
-  return isNarrowScreen ? PANEL_HEIGHTS.narrowScreen : PANEL_HEIGHTS.regular;
-}
 
 type PanelHeaderProps = { title: string | undefined; note: string | undefined };
 
@@ -56,8 +41,7 @@ type TimeChartProps = { points: ChartPoint[]; panels: ChartPanel[] };
 /** A readout over stacked panels that share a time axis and a selected point, at first the latest. */
 export function TimeChart({ points, panels }: TimeChartProps) {
   const formatter = useFormatter();
-  const width = useChartWidth();
-  const panelHeight = usePanelHeight(panels.length);
+  const { width, height } = usePanelSize(panels.length);
   const layout = useMemo(() => buildChartLayout(points, panels, width), [points, panels, width]);
   const summary = useMemo(
     () => describeChart(points, panels, formatter),
@@ -105,7 +89,7 @@ export function TimeChart({ points, panels }: TimeChartProps) {
                   <PanelPlot
                     panel={panel}
                     layout={layout}
-                    height={panelHeight}
+                    height={height}
                     selectedPoint={selectedPoint}
                   />
                 </View>

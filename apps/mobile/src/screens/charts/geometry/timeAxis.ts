@@ -22,7 +22,7 @@ type TimeTick = Pick<TickInterval, 'dateStyle'> & { date: LocalDate };
 
 /** Returns the UTC midnight of `date`, which does not depend on the device's time zone. */
 export function getDateTimeMs(date: LocalDate): number {
-  // Runs once per point, and `moment.utc` is over ten times slower.
+  // This runs once per point, so it avoids allocating a moment object.
   return Date.parse(date);
 }
 

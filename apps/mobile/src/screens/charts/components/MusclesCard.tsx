@@ -1,8 +1,11 @@
-import { Card, ProgressBar, Section, Separator, Text } from '@trisplit/ui';
+import { Card, ProgressBar, Separator, Text } from '@trisplit/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BodyMap } from '@/components/exercise/BodyMap';
 import type { MuscleSetCount } from '@/domain/muscleSets';
 import { useFormatter } from '@/hooks/useFormatter';
+
+const BODY_MAP_SIZE = 248;
 
 type MuscleBarProps = MuscleSetCount & { maxSetCount: number };
 
@@ -28,35 +31,42 @@ function MuscleBar({ muscle, setCount, maxSetCount }: MuscleBarProps) {
   );
 }
 
-type MuscleBarsProps = { muscleSetCounts: MuscleSetCount[] };
+type MusclesCardProps = { muscleSetCounts: MuscleSetCount[] };
 
-/** A bar for each muscle that has a set, followed by the names of the other muscles. */
-export function MuscleBars({ muscleSetCounts }: MuscleBarsProps) {
+/** The body map, a bar for each muscle that has a set, and the names of the other muscles. */
+export function MusclesCard({ muscleSetCounts }: MusclesCardProps) {
   const { t } = useTranslation();
   const trainedMuscles = muscleSetCounts.filter(({ setCount }) => setCount > 0);
   const untrainedNames = muscleSetCounts
     .filter(({ setCount }) => setCount === 0)
     .map(({ muscle }) => t(`training.muscle.${muscle}`));
   const maxSetCount = Math.max(...muscleSetCounts.map(({ setCount }) => setCount));
+  const intensities = Object.fromEntries(
+    trainedMuscles.map(({ muscle, setCount }) => [muscle, setCount / maxSetCount]),
+  );
   return (
-    <Section title={t('charts.muscles.listTitle')}>
-      <Card className="gap-3">
-        <View role="list" className="gap-2.5">
-          {trainedMuscles.map((entry) => (
-            <MuscleBar key={entry.muscle} {...entry} maxSetCount={maxSetCount} />
-          ))}
-          {trainedMuscles.length === 0 && <Text>{t('charts.muscles.noMuscles')}</Text>}
-        </View>
-        <Separator />
-        {untrainedNames.length > 0 && (
-          <Text variant="caption">
-            {t('charts.muscles.untrained', { muscles: untrainedNames.join(', ') })}
-          </Text>
-        )}
-        <Text variant="caption" color="muted">
-          {t('charts.muscles.rule')}
+    <Card className="gap-3">
+      <View className="items-center">
+        <BodyMap intensities={intensities} size={BODY_MAP_SIZE} />
+      </View>
+      <Text role="heading" variant="section" color="muted">
+        {t('charts.muscles.listTitle')}
+      </Text>
+      <View role="list" className="gap-2.5">
+        {trainedMuscles.map((entry) => (
+          <MuscleBar key={entry.muscle} {...entry} maxSetCount={maxSetCount} />
+        ))}
+        {trainedMuscles.length === 0 && <Text>{t('charts.muscles.noMuscles')}</Text>}
+      </View>
+      <Separator />
+      {untrainedNames.length > 0 && (
+        <Text variant="caption">
+          {t('charts.muscles.untrained', { muscles: untrainedNames.join(', ') })}
         </Text>
-      </Card>
-    </Section>
+      )}
+      <Text variant="caption" color="muted">
+        {t('charts.muscles.rule')}
+      </Text>
+    </Card>
   );
 }
