@@ -1,5 +1,6 @@
 import './global.css';
 import { ThemeProvider, useAreFontsReady } from '@trisplit/ui';
+import { useEffect } from 'react';
 import { LogBox } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -7,6 +8,7 @@ import { AppEffects } from '@/components/AppEffects';
 import { AppContextProvider } from '@/hooks/useAppContext';
 import { i18n } from '@/i18n/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { ErrorBoundary } from '@/screens/launch/ErrorBoundary';
 import { LaunchErrorScreen } from '@/screens/launch/LaunchErrorScreen';
 import { useLaunch } from '@/screens/launch/useLaunch';
 import type { Services } from '@/services/Services';
@@ -16,25 +18,35 @@ LogBox.ignoreLogs(['[Reanimated] Dependencies should only be used on the web']);
 
 type AppProps = { services: Services };
 
-export function App({ services }: AppProps) {
+function AppContent({ services }: AppProps) {
   const areFontsReady = useAreFontsReady();
   const { launchState, retryLaunch } = useLaunch(services);
-  if (!areFontsReady || launchState.status === 'pending') return null;
+  const isReady = areFontsReady && launchState.status !== 'pending';
 
-  const closeLabel = i18n.t('common.close');
+  useEffect(() => {
+    if (isReady) services.hideSplashScreen();
+  }, [isReady, services]);
+
+  if (!isReady) return null;
+  if (launchState.status === 'failed')
+    return <LaunchErrorScreen error={launchState.error} onRetry={retryLaunch} />;
+  return (
+    <AppContextProvider value={launchState.context}>
+      <ThemeProvider closeLabel={i18n.t('common.close')}>
+        <AppEffects />
+        <RootNavigator />
+      </ThemeProvider>
+    </AppContextProvider>
+  );
+}
+
+export function App({ services }: AppProps) {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        {launchState.status === 'failed' ? (
-          <LaunchErrorScreen error={launchState.error} onRetry={retryLaunch} />
-        ) : (
-          <AppContextProvider value={launchState.context}>
-            <ThemeProvider closeLabel={closeLabel}>
-              <AppEffects />
-              <RootNavigator />
-            </ThemeProvider>
-          </AppContextProvider>
-        )}
+        <ErrorBoundary services={services}>
+          <AppContent services={services} />
+        </ErrorBoundary>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

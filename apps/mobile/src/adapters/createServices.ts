@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import * as SplashScreen from 'expo-splash-screen';
 import type { Services } from '@/services/Services';
 import { acquireWakeLock } from './acquireWakeLock';
 import { appLifecycle } from './appLifecycle';
@@ -27,6 +28,7 @@ export function createServices(): Services {
     acquireWakeLock,
     appLifecycle,
     haptics,
+    hideSplashScreen: SplashScreen.hide,
     waitForPaint,
     appVersion: Constants.expoConfig?.version ?? '',
     cloudDrive: createCloudDrive(),

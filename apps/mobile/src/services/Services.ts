@@ -45,6 +45,7 @@ export type Services = {
   haptics: Haptics;
   /** Resolves after the next frame, so that progress is painted between synchronous steps. */
   waitForPaint: () => Promise<void>;
+  hideSplashScreen: () => void;
   appVersion: string;
   /** Null in a build without Google client ids. */
   cloudDrive: CloudDrive | null;

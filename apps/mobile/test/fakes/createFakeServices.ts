@@ -16,6 +16,7 @@ import { FakeImageViewer } from './FakeImageViewer';
 /** Creates in-memory services, with their state exposed, for tests, tools and the preview. */
 export function createFakeServices(connection: SqlJsConnection) {
   const loggedErrors: unknown[] = [];
+  const splashScreen = { isVisible: true };
   const wakeLock = { isHeld: false };
 
   const services = {
@@ -29,6 +30,9 @@ export function createFakeServices(connection: SqlJsConnection) {
     createId: () => v4(),
     getCurrentTime: () => new Date(),
     haptics: createFakeHaptics(),
+    hideSplashScreen() {
+      splashScreen.isVisible = false;
+    },
     logError(error) {
       loggedErrors.push(error);
     },
@@ -47,5 +51,5 @@ export function createFakeServices(connection: SqlJsConnection) {
     ImageViewer: FakeImageViewer as Services['ImageViewer'],
   } satisfies Services;
 
-  return { ...services, connection, loggedErrors, wakeLock };
+  return { ...services, connection, loggedErrors, splashScreen, wakeLock };
 }

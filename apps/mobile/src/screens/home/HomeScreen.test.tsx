@@ -90,6 +90,33 @@ describe('active session', () => {
 });
 
 describe('launch', () => {
+  it('holds the splash screen until the data is ready', async () => {
+    const services = await createTestServices();
+
+    const launch = launchApp(services);
+    expect(services.splashScreen.isVisible).toBe(true);
+    await launch;
+
+    expect(services.splashScreen.isVisible).toBe(false);
+  });
+
+  it('restarts with the logged sets after a screen throws', async () => {
+    const { services } = await renderApp((context) => {
+      startSession(context, 'push');
+      logNextSet(context);
+      // React reports the error that the boundary catches.
+      jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+      jest.spyOn(context.services, 'acquireWakeLock').mockImplementationOnce(() => {
+        throw new Error('Native module is unavailable');
+      });
+    });
+
+    await pressButton('Restart Trisplit');
+
+    expect(await screen.findByRole('button', { name: /^Set 1, done/ })).toBeOnTheScreen();
+    expect(services.loggedErrors).toHaveLength(1);
+  });
+
   it('asks for an update when the database is from a newer version', async () => {
     const services = await createTestServices();
     services.connection.prepareStatement('PRAGMA user_version = 99').execute([]);

@@ -68,3 +68,11 @@ it('has iOS usage descriptions only for photos and the development client', () =
     NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
   });
 });
+
+it('uses the backup rules that include the database, not those of expo-secure-store', () => {
+  expect(android.manifest.manifest.application[0].$).toMatchObject({
+    'android:allowBackup': 'true',
+    'android:fullBackupContent': '@xml/backup_rules',
+    'android:dataExtractionRules': '@xml/data_extraction_rules',
+  });
+});
