@@ -26,6 +26,7 @@ export { Section } from './layout/Section';
 export { useIsNarrowScreen } from './layout/useIsNarrowScreen';
 export { useDialog, type DialogAction } from './overlays/Dialog';
 export { MenuSheet, type MenuItem } from './overlays/MenuSheet';
+export { useIsModalOpen } from './overlays/modalCount';
 export { OptionSheet } from './overlays/OptionSheet';
 export { Sheet } from './overlays/Sheet';
 export { useToast } from './overlays/Toast';

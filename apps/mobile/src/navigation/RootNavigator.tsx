@@ -17,9 +17,9 @@ import { ImportScreen } from '@/screens/import/ImportScreen';
 import { SessionDetailScreen } from '@/screens/sessionDetail/SessionDetailScreen';
 import { SessionScreen } from '@/screens/session/SessionScreen';
 import { SummaryScreen } from '@/screens/summary/SummaryScreen';
+import { RestAlerts } from './RestAlerts';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
-import { useRestAlerts } from './useRestAlerts';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -36,7 +36,6 @@ export function RootNavigator() {
     [background],
   );
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
-  useRestAlerts(navigationRef);
 
   return (
     <NavigationContainer
@@ -61,6 +60,7 @@ export function RootNavigator() {
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Feedback" component={FeedbackScreen} />
       </Stack.Navigator>
+      <RestAlerts navigation={navigationRef} />
     </NavigationContainer>
   );
 }

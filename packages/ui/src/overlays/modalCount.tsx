@@ -31,10 +31,15 @@ export function useModalRegistration(isOpen: boolean): void {
   }, [isOpen, setModalCount]);
 }
 
+/** Returns whether a sheet or a dialog covers the screen. */
+export function useIsModalOpen(): boolean {
+  return use(ModalCountContext) > 0;
+}
+
 /** Hides `children` from screen readers while a modal is open; Android ignores `aria-modal`. */
 export function ModalBackground({ children }: PropsWithChildren) {
   return (
-    <View collapsable={false} aria-hidden={use(ModalCountContext) > 0} className="flex-1">
+    <View collapsable={false} aria-hidden={useIsModalOpen()} className="flex-1">
       {children}
     </View>
   );

@@ -1,5 +1,5 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
-import { useToast } from '@trisplit/ui';
+import { useIsModalOpen, useToast } from '@trisplit/ui';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -10,10 +10,13 @@ import type { RootStackParamList } from './routes';
 
 const ROUTES_WITH_REST_BAR = ['Session', ...TABS.map(({ name }) => name)];
 
+type RestAlertsProps = { navigation: NavigationContainerRef<RootStackParamList> };
+
 /** Plays the in-app rest alert on any screen, and opens Session when the notification is tapped. */
-export function useRestAlerts(navigation: NavigationContainerRef<RootStackParamList>): void {
+export function RestAlerts({ navigation }: RestAlertsProps) {
   const context = useAppContext();
   const { store, services } = context;
+  const isModalOpen = useIsModalOpen();
   const showToast = useToast();
   const { t } = useTranslation();
 
@@ -31,7 +34,7 @@ export function useRestAlerts(navigation: NavigationContainerRef<RootStackParamL
 
     const message = t('rest.over');
     const routeName = navigation.getCurrentRoute()?.name;
-    if (routeName && ROUTES_WITH_REST_BAR.includes(routeName)) {
+    if (routeName && ROUTES_WITH_REST_BAR.includes(routeName) && !isModalOpen) {
       AccessibilityInfo.announceForAccessibility(message);
     } else {
       showToast({ message, action: { label: t('rest.openSession'), onPress: openSession } });
@@ -41,4 +44,6 @@ export function useRestAlerts(navigation: NavigationContainerRef<RootStackParamL
   useEffect(() => services.restNotifier.subscribeToTap(() => handleNotificationTap()), [services]);
 
   useEffect(() => watchRestDeadline(context, () => playInAppAlert()), [context]);
+
+  return null;
 }
