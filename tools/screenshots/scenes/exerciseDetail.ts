@@ -6,6 +6,7 @@ const START_PUSH = /^Start Push/;
 const BENCH_PRESS = /^Bench Press/;
 const LONGEST_NAME = /^Single-Arm Half-Kneeling/;
 const NEXT_PICTURE = /^Next picture/;
+const PAGE_MOUNT_DURATION_MS = 500;
 
 /** Opens the details of Bench Press from a session, then presses the buttons `names`. */
 function openBenchPress(page: Page, ...names: (string | RegExp)[]) {
@@ -63,6 +64,17 @@ export const EXERCISE_DETAIL_SCENES: Scenes = {
     prepare: (page) => openTab(page, 'History'),
     expectedText: 'Est. 1RM',
   },
+  'exercise-detail-history-end': {
+    async prepare(page) {
+      await openTab(page, 'History');
+      // Each scroll reaches the end of the mounted pages, which mounts the next one.
+      for (let scrollIndex = 0; scrollIndex < 6; scrollIndex++) {
+        await page.mouse.wheel(0, 2000);
+        await page.waitForTimeout(PAGE_MOUNT_DURATION_MS);
+      }
+    },
+    expectedText: /2\d Jul/,
+  },
   'exercise-detail-history-empty': {
     scenario: 'empty',
     prepare: (page) => openTab(page, 'History'),
@@ -78,6 +90,11 @@ export const EXERCISE_DETAIL_SCENES: Scenes = {
     prepare: (page) => pressButtons(page, START_PUSH, LONGEST_NAME),
     expectedText: 'Add a photo',
   },
+  'exercise-detail-photo': {
+    scenario: 'custom-photo',
+    prepare: (page) => pressButtons(page, START_PUSH, 'Details of Kettlebell Press'),
+    expectedText: 'Front delts, triceps',
+  },
   'exercise-detail-catalog': {
     async prepare(page) {
       await pressButtons(page, START_PUSH, 'Workout options', /^Add an exercise/);
@@ -89,5 +106,12 @@ export const EXERCISE_DETAIL_SCENES: Scenes = {
   'exercise-detail-swap': {
     prepare: (page) => openBenchPress(page, 'Swap'),
     expectedText: 'Choose another exercise',
+  },
+  'exercise-detail-swapped-slot': {
+    async prepare(page) {
+      await pressControl(page, 'tab', 'Program');
+      await pressButtons(page, BENCH_PRESS, 'Swap', /^Dumbbell Bench Press/);
+    },
+    expectedText: 'is now an alternative',
   },
 };

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Image, Text } from 'react-native';
+import { Text } from '@trisplit/ui';
+import { Image } from 'react-native';
 import { NativeImageViewer } from './NativeImageViewer';
 
 async function renderViewer(onClose = jest.fn()) {

@@ -7,6 +7,7 @@ import {
   getSlot,
   logNextSet,
 } from '@test/builders';
+import { addCustomExercise } from '@test/programBuilders';
 import {
   advanceTime,
   fillField,
@@ -17,8 +18,6 @@ import {
 } from '@test/renderApp';
 import { Image } from 'expo-image';
 import { startSession } from '@/application/session/sessionLifecycle';
-import { insertExercise } from '@/data/exercises';
-import { createExercise } from '@/domain/defaults';
 
 // Jest resolves every bundled image to the same value, so these sources are replaced with names.
 jest.mock('@/components/exercise/demoAssets', () => ({
@@ -39,19 +38,6 @@ async function openBenchPress(prepareSession?) {
   const app = await renderSession(prepareSession);
   await pressButton(/^Bench Press/);
   return app;
-}
-
-async function openCustomExercise() {
-  await renderApp((context) => {
-    const id = context.services.createId();
-    insertExercise(
-      context.database,
-      createExercise({ id, name: 'Sled Push', createdAt: new Date() }),
-    );
-    configureSlot(context, { exerciseId: id });
-    startSession(context, 'push');
-  });
-  await pressButton(/^Sled Push/);
 }
 
 /** Presses an item of the session menu and waits until the menu has closed. */
@@ -168,6 +154,15 @@ describe('history', () => {
     expect(newestRow).toHaveTextContent(/^Yesterday.*100 kg × 8, 7/);
     expect(oldestRow).toHaveTextContent(/14 Jan.*95 kg × 8, 8/);
   });
+
+  it('opens the session of a pressed row', async () => {
+    await openBenchPress((context) => addFinishedSession(context, { durationSec: 50 * 60 }));
+    await pressControl('tab', 'History');
+
+    await pressButton(/^Yesterday/);
+
+    expect(screen.getByText('50 min')).toBeOnTheScreen();
+  });
 });
 
 describe('sources', () => {
@@ -183,10 +178,30 @@ describe('sources', () => {
     expect(screen.queryByRole('button', { name: 'Swap' })).toBeNull();
   });
 
-  it('offers to edit a custom exercise', async () => {
-    await openCustomExercise();
+  it('shows the new exercise of a slot after a swap', async () => {
+    await renderApp();
+    await pressControl('tab', 'Program');
+    await pressButton(/^Bench Press/);
 
-    expect(getButton('Edit exercise')).toBeOnTheScreen();
+    await pressButton('Swap');
+    await pressButton(/^Machine Chest Press/);
+
+    expect(getHeading('Machine Chest Press')).toBeOnTheScreen();
+  });
+
+  it('returns to Program when its custom exercise is deleted', async () => {
+    await renderApp(async (context) => {
+      const { id } = await addCustomExercise(context, { name: 'Sled Push' });
+      configureSlot(context, { exerciseId: id });
+    });
+    await pressControl('tab', 'Program');
+    await pressButton(/^Sled Push/);
+
+    await pressButton('Edit exercise');
+    await pressButton('Delete exercise');
+    await pressButton(/^Delete/);
+
+    expect(getButton('Add exercise to Push')).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,4 @@
 import { Card, Text } from '@trisplit/ui';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Exercise } from '@/domain/model';
