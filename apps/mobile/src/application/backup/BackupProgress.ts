@@ -3,6 +3,7 @@ export type BackupProgress = {
     | 'signingIn'
     | 'listing'
     | 'collecting'
+    | 'sharing'
     | 'uploading'
     | 'reading'
     | 'validating'

@@ -21,9 +21,13 @@ export function useBackupTask() {
   const [error, setError] = useState<unknown>(null);
 
   function showError(thrownError: unknown) {
-    const { title } = describeBackupError(thrownError);
     services.logError(thrownError);
     setError(thrownError);
+  }
+
+  function handleTaskError(thrownError: unknown) {
+    const { title } = describeBackupError(thrownError);
+    showError(thrownError);
     // An upload continues after the user leaves the screen.
     if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(title);
     else showToast({ message: title, isError: true });
@@ -47,7 +51,7 @@ export function useBackupTask() {
     isRunningRef.current = true;
     setError(null);
     void runTask(createProgressListener())
-      .catch(showError)
+      .catch(handleTaskError)
       .finally(() => {
         isRunningRef.current = false;
         setProgress(null);

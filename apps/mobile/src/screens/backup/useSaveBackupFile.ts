@@ -15,6 +15,7 @@ export function useSaveBackupFile({ startTask }: BackupTask) {
   return function saveBackupFile() {
     startTask(async (onProgress) => {
       const { name, text, exportedAt } = await createBackup(context, onProgress);
+      await onProgress({ step: 'sharing' });
       await context.services.documentExchange.shareDocument({
         name,
         text,

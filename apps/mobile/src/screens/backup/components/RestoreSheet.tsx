@@ -27,7 +27,8 @@ function DataSummary({ label, workoutCount, caption }: DataSummaryProps) {
       <Text variant="section" color="muted">
         {label}
       </Text>
-      <Statistic value={value} unit={unit} caption={caption} />
+      <Statistic value={value} caption={unit} />
+      <Text variant="captionStrong">{caption}</Text>
     </View>
   );
 }
