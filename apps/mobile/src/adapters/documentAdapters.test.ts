@@ -1,6 +1,5 @@
-import { resetFileSystem } from '@test/mocks/expoFileSystem';
+import { Directory, File, Paths, resetFileSystem } from '@test/mocks/expoFileSystem';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { createDocumentExchange } from './createDocumentExchange';
 import { createSnapshotStore } from './createSnapshotStore';
@@ -47,7 +46,7 @@ describe('DocumentExchange', () => {
     await shareDocument({ name: 'a.csv', mimeType: 'text/csv', text: 'a' });
     await shareDocument({ name: 'b.csv', mimeType: 'text/csv', text: 'b' });
 
-    const directory = new File(shareAsync.mock.lastCall[0]).parentDirectory;
+    const directory = new Directory(Paths.cache, 'shared-documents');
     expect(directory.list().map(({ name }) => name)).toEqual(['b.csv']);
   });
 });

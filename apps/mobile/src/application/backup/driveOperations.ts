@@ -74,7 +74,7 @@ async function pruneDriveBackups(context: AppContext, uploadedId: string): Promi
 /** Uploads a backup, then deletes all but the newest ones. A failed deletion is only logged. */
 export async function backUpToDrive(
   context: AppContext,
-  onProgress: ProgressListener = ignoreProgress,
+  onProgress = ignoreProgress,
 ): Promise<void> {
   const { name, text, exportedAt } = await createBackup(context, onProgress);
   await onProgress({ step: 'uploading', fraction: 0 });
@@ -88,7 +88,7 @@ export async function backUpToDrive(
 export function readDriveBackup(
   context: AppContext,
   { id, byteCount }: StoredBackup,
-  onProgress: ProgressListener = ignoreProgress,
+  onProgress = ignoreProgress,
 ): Promise<BackupFile> {
   const readText = () =>
     callBackupStore(context, (backupStore) =>

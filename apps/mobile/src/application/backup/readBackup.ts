@@ -38,7 +38,7 @@ async function readAndValidate(
 /** Reads and validates a backup without changing any data. Rejects with a `BackupError`. */
 export async function readBackup(
   { byteCount, readText }: Omit<PickedDocument, 'name'>,
-  onProgress: ProgressListener = ignoreProgress,
+  onProgress = ignoreProgress,
 ): Promise<BackupFile> {
   if (byteCount > MAX_BACKUP_BYTE_COUNT) {
     throw new BackupError(
@@ -57,7 +57,7 @@ export async function readBackup(
 /** Reads the data that the last restore replaced. Restoring it undoes that restore. */
 export function readSnapshot(
   { services }: AppContext,
-  onProgress: ProgressListener = ignoreProgress,
+  onProgress = ignoreProgress,
 ): Promise<BackupFile> {
   return readAndValidate(services.snapshotStore.readSnapshot, onProgress);
 }

@@ -42,7 +42,7 @@ async function stagePhotos(
 export async function restoreBackup(
   context: AppContext,
   backup: BackupFile,
-  onProgress: ProgressListener = ignoreProgress,
+  onProgress = ignoreProgress,
 ): Promise<void> {
   const { database, services } = context;
   try {

@@ -77,10 +77,7 @@ async function writeAllData(
 }
 
 /** Returns a backup of all data. Rejects rather than return one that `readBackup` would refuse. */
-export async function createBackup(
-  context: AppContext,
-  onProgress: ProgressListener = ignoreProgress,
-) {
+export async function createBackup(context: AppContext, onProgress = ignoreProgress) {
   const exportedAt = context.services.getCurrentTime();
   const chunks: string[] = [];
   let byteCount = 0;
