@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Image, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { ScopedTheme } from 'uniwind';
 import type { ImageViewerProps } from '@/services/ImageViewer';
 
 const styles = StyleSheet.create({
@@ -30,7 +29,7 @@ export function BrowserImageViewer({
           <Image source={sources[imageIndex]} resizeMode="contain" style={styles.image} />
         </Pressable>
         {/* A modal is outside its parent's DOM subtree, so it does not inherit the scoped theme. */}
-        <ScopedTheme theme="dark">{renderHeader(imageIndex)}</ScopedTheme>
+        <div className="dark">{renderHeader(imageIndex)}</div>
       </View>
     </Modal>
   );
