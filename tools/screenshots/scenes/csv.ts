@@ -54,7 +54,7 @@ export const CSV_SCENES: Scenes = {
   'csv-preview-match-options': createFileScene(HISTORY_CSV, 'Import as a new exercise', (page) =>
     pressButtons(page, /^Bench Press \(Barbell\)/),
   ),
-  'csv-preview-picker': createFileScene(HISTORY_CSV, 'Match “Chest Fly”', (page) =>
+  'csv-preview-picker': createFileScene(HISTORY_CSV, 'Arnold Press', (page) =>
     pressButtons(page, /^Chest Fly/),
   ),
   'csv-preview-leave': createFileScene(HISTORY_CSV, 'Leave without importing?', async (page) => {
