@@ -7,7 +7,7 @@ import type { Services } from '@/services/Services';
 import type { AppContext } from '../AppContext';
 import { removeUnusedPhotos } from '../removeUnusedPhotos';
 import { runTransaction } from '../runTransaction';
-import { ignoreProgress, type ProgressListener } from './BackupProgress';
+import { ignoreProgress } from './BackupProgress';
 import { writeSnapshotDraft } from './writeBackup';
 
 /**

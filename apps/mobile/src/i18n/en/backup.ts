@@ -69,7 +69,7 @@ export const backup = {
   comparison: {
     phone: 'On this phone',
     lastWorkout: 'Last: {{date}}',
-    emptyJournal: 'Nothing logged yet',
+    emptyJournal: 'None logged',
     workouts_one: 'workout',
     workouts_other: 'workouts',
     activeTitle: 'Your {{day}} workout in progress will be removed',
