@@ -20,6 +20,8 @@ export async function migrateDatabase(database: Database): Promise<void> {
   if (storedVersion > DATABASE_VERSION) throw new NewerDatabaseError(storedVersion);
 
   database.run(sql`PRAGMA journal_mode = WAL`);
+  // A negative size is in KiB. The default of 2 MB makes a restore or an import reread index pages.
+  database.run(sql`PRAGMA cache_size = -16384`);
   if (storedVersion < DATABASE_VERSION) {
     // With foreign keys on, a migration that rebuilds a table cascade-deletes its child rows.
     database.run(sql`PRAGMA foreign_keys = OFF`);

@@ -36,7 +36,7 @@ export type Haptics = {
 export type Services = {
   openSqlConnection: () => SqlConnection;
   getCurrentTime: () => Date;
-  /** Returns a random UUID. */
+  /** Returns a new UUID. */
   createId: () => string;
   region: Region;
   /** Keeps the screen on until the returned function is called. */

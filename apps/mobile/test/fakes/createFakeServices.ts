@@ -1,4 +1,4 @@
-import { v4 } from 'uuid';
+import { v7 } from 'uuid';
 import type { Services } from '@/services/Services';
 import { createFakeAppLifecycle } from './createFakeAppLifecycle';
 import { createFakeHaptics } from './createFakeHaptics';
@@ -27,7 +27,7 @@ export function createFakeServices(connection: SqlJsConnection) {
       };
     },
     appLifecycle: createFakeAppLifecycle(),
-    createId: () => v4(),
+    createId: () => v7(),
     getCurrentTime: () => new Date(),
     haptics: createFakeHaptics(),
     hideSplashScreen() {
