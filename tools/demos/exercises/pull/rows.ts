@@ -2,12 +2,22 @@ import type { DemosBySlug } from '../../Demo';
 import { BENCH_HEIGHT, createBench } from '../../equipment/benches';
 import { createVHandle } from '../../equipment/cableAttachments';
 import { createCableTower } from '../../equipment/cableTower';
-import { createAxle, createFloorRail, createPost } from '../../equipment/frames';
+import {
+  BASE_HEIGHT,
+  createAxle,
+  createBase,
+  createBeams,
+  createFloorRail,
+  createPost,
+} from '../../equipment/frames';
 import { createBarbell, createHeldDumbbells } from '../../equipment/freeWeights';
 import { getFootplateFrame } from '../../equipment/machines';
+import { createPad, PAD_THICKNESS } from '../../equipment/pads';
+import { createPullUpBar } from '../../equipment/stations';
 import type { Pose } from '../../figure/Pose';
-import { getChestPoint, getLockoutGrip } from '../../figure/posing';
+import { getChestPoint, getLockoutGrip, plantFoot } from '../../figure/posing';
 import { createBox, mirrorShapes, transformShapes } from '../../geometry/primitives';
+import type { Shape } from '../../geometry/Shape';
 import { PAINT, RUBBER } from '../../materials';
 import {
   createFrame,
@@ -15,11 +25,34 @@ import {
   lerpPoints,
   offsetFrame,
   ORIGIN,
+  replaceX,
   transformPoint,
   type Point,
 } from '../../math';
 
 const ROW_PULLEY: Point = [0, 66, 104];
+const BENCH_INCLINE = 36;
+
+/** Creates an inclined pad under the chest of a prone figure whose hip joints are at `pelvis`. */
+function createProneBench(pelvis: Point): Shape[] {
+  const pad = offsetFrame(createFrame(pelvis, -BENCH_INCLINE), [0, -11, 24]);
+  const railTop = transformPoint(pad, [0, -PAD_THICKNESS - 2.4, 18]);
+  const railBottom = transformPoint(pad, [0, -PAD_THICKNESS - 2.4, -20]);
+  const rearZ = -4;
+  const frontZ = 68;
+  return [
+    createPad(pad, 14, 28),
+    ...createBeams([
+      [0, BASE_HEIGHT + 1, rearZ],
+      railBottom,
+      railTop,
+      [0, BASE_HEIGHT + 1, frontZ],
+    ]),
+    ...createFloorRail(rearZ, frontZ),
+    ...createBase(rearZ),
+    ...createBase(frontZ),
+  ];
+}
 
 export const ROW_DEMOS: DemosBySlug = {
   'barbell-row': {
@@ -108,5 +141,48 @@ export const ROW_DEMOS: DemosBySlug = {
       ...transformShapes(createFrame([-13, 0, 0]), createBench(createFrame([0, BENCH_HEIGHT, 3]))),
       ...createHeldDumbbells([skeleton.left], 8),
     ],
+  },
+  'chest-supported-row': {
+    view: { azimuth: 108, elevation: 22 },
+    stillPhase: 0.85,
+    getPose(phase) {
+      const pose: Pose = {
+        pelvis: [0, 76, 0],
+        pitch: 90 - BENCH_INCLINE,
+        shoulderOffset: [0, 0, lerp(2.5, -2.5, phase)],
+        grip: [27, 76, 15],
+        thumbAxis: [0, 0, 1],
+        elbowPole: [0.2, 0.6, -1],
+        ...plantFoot([18, 0, -48], { heelLift: 40 }),
+        kneePole: [0.1, -1, 1],
+      };
+      const bottom = getLockoutGrip({ ...pose, grip: [25, 70, 38] }, [0, -1, 0]);
+      return { ...pose, grip: lerpPoints(bottom, pose.grip, phase) };
+    },
+    createEquipment: ({ pose, skeleton }) => [
+      ...createProneBench(pose.pelvis),
+      ...createHeldDumbbells(skeleton.sides, 7.5),
+    ],
+  },
+  'inverted-row': {
+    view: { azimuth: 136, elevation: 5 },
+    stillPhase: 0.8,
+    getPose(phase) {
+      const pitch = lerp(-72.8, -52, phase);
+      // The ankle rises as the foot rolls on its heel.
+      const ankle: Point = [10, lerp(7.6, 9, phase), 0];
+      return {
+        pelvis: transformPoint(createFrame(replaceX(ankle, 0), pitch), [0, 84.8, 0]),
+        pitch,
+        shoulderOffset: [0, 0, lerp(2, -2.5, phase)],
+        grip: [30, 96, -87],
+        elbowPole: [0.6, -0.6, 0.6],
+        ankle,
+        kneePole: [0, 1, 0.5],
+        footPitch: pitch + 10,
+        footYaw: 4,
+      };
+    },
+    createEquipment: ({ pose }) => createPullUpBar(pose.grip),
   },
 };
