@@ -5,6 +5,8 @@ import type { PickedDocument } from '@/services/DocumentExchange';
 type FileCheck = {
   /** The npm script, for the usage line. */
   scriptName: string;
+  /** The command's positional arguments. */
+  positionals: string[];
   /** Resolves with the result to print as JSON. */
   checkDocument: (document: PickedDocument) => Promise<unknown>;
   /** Returns the message that the app shows for `error`, or undefined when it has none. */
@@ -29,10 +31,11 @@ async function openDocument(fileArgument: string): Promise<PickedDocument> {
  */
 export async function runFileCheck({
   scriptName,
+  positionals,
   checkDocument,
   describeError,
 }: FileCheck): Promise<void> {
-  const [fileArgument, ...extraArguments] = process.argv.slice(2);
+  const [fileArgument, ...extraArguments] = positionals;
   if (fileArgument === undefined || extraArguments.length > 0) {
     console.error(`Usage: npm run -s ${scriptName} -- FILE`);
     process.exitCode = 2;

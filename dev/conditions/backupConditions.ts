@@ -20,8 +20,8 @@ async function addEarlierBackups({ cloudDrive }: FakeServices): Promise<void> {
       context,
       startTimes.filter((startedAt) => startedAt < exportedAt),
     );
-    const { name, text } = await createBackup(context);
-    cloudDrive.backupStore.addFile(name, text, exportedAt);
+    const { name, chunks } = await createBackup(context);
+    cloudDrive.backupStore.addFile(name, chunks.join(''), exportedAt);
   }
 }
 

@@ -7,8 +7,8 @@ export const browserDocumentExchange: DocumentExchange = {
     const file = await pickBrowserFile('*/*');
     return file && { name: file.name, byteCount: file.size, readText: () => file.text() };
   },
-  shareDocument({ name, mimeType, text }) {
-    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  shareDocument({ name, mimeType, chunks }) {
+    const href = URL.createObjectURL(new Blob(chunks, { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
     URL.revokeObjectURL(href);
     return Promise.resolve();

@@ -9,6 +9,7 @@ import { runFileCheck } from '../runFileCheck';
 
 void runFileCheck({
   scriptName: 'backup:check',
+  positionals: process.argv.slice(2),
   async checkDocument(document) {
     const backup = await readBackup(document);
     const context = await createTestContext();

@@ -31,10 +31,9 @@ function parseCommandLine(): { filePath: string; answers: Answers } | undefined 
 
 const commandLine = parseCommandLine();
 if (commandLine) {
-  // `runFileCheck` accepts FILE as the only argument.
-  process.argv = [...process.argv.slice(0, 2), commandLine.filePath];
   void runFileCheck({
     scriptName: 'import:check',
+    positionals: [commandLine.filePath],
     checkDocument: (document) => checkImport(document, commandLine.answers, console.warn),
     describeError: (error) =>
       error instanceof BlockedImportError ? error.message : describeCsvError(error),

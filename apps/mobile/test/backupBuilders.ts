@@ -46,7 +46,7 @@ export async function buildBackupText(
 ) {
   const context = await createTestContext();
   await prepareData(context);
-  return (await createBackup(context)).text;
+  return (await createBackup(context)).chunks.join('');
 }
 
 export function readFixtureText() {

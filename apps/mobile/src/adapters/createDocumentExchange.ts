@@ -19,13 +19,13 @@ export function createDocumentExchange(): DocumentExchange {
       return { name: asset.name, byteCount: file.size, readText: () => file.text() };
     },
 
-    async shareDocument({ name, mimeType, text }) {
+    async shareDocument({ name, mimeType, chunks }) {
       // An Android target can read a file after the sheet closes, so the next share deletes it.
       const directory = new Directory(Paths.cache, 'shared-documents');
       if (directory.exists) directory.delete();
       directory.create();
       const file = new File(directory, name);
-      await file.write(text);
+      for (const chunk of chunks) await file.write(chunk, { append: true });
       await shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });
     },
   };

@@ -37,14 +37,14 @@ describe('DocumentExchange', () => {
   it('shares a completely written file', async () => {
     shareAsync.mockImplementation((uri) => new File(uri).text());
 
-    await shareDocument({ name: 'a.json', mimeType: 'application/json', text: '{}' });
+    await shareDocument({ name: 'a.json', mimeType: 'application/json', chunks: ['{', '}'] });
 
     expect(await shareAsync.mock.results.at(-1).value).toBe('{}');
   });
 
   it('keeps only the last shared file', async () => {
-    await shareDocument({ name: 'a.csv', mimeType: 'text/csv', text: 'a' });
-    await shareDocument({ name: 'b.csv', mimeType: 'text/csv', text: 'b' });
+    await shareDocument({ name: 'a.csv', mimeType: 'text/csv', chunks: ['a'] });
+    await shareDocument({ name: 'b.csv', mimeType: 'text/csv', chunks: ['b'] });
 
     const directory = new Directory(Paths.cache, 'shared-documents');
     expect(directory.list().map(({ name }) => name)).toEqual(['b.csv']);

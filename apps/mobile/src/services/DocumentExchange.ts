@@ -3,7 +3,8 @@ export type PickedDocument = { name: string; byteCount: number; readText: () => 
 export type SharedDocument = {
   name: string;
   mimeType: 'application/json' | 'text/csv';
-  text: string;
+  /** The text in parts, so that a large file is never copied as a whole. */
+  chunks: string[];
 };
 
 /** Text files that enter and leave the app through the system's picker and share sheet. */

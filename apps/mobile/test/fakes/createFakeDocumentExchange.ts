@@ -2,12 +2,12 @@ import type { DocumentExchange, PickedDocument, SharedDocument } from '@/service
 
 export function createFakeDocumentExchange() {
   const queuedDocuments: PickedDocument[] = [];
-  const sharedDocuments: SharedDocument[] = [];
+  const sharedDocuments: (Omit<SharedDocument, 'chunks'> & { text: string })[] = [];
 
   const documentExchange: DocumentExchange = {
     pickDocument: () => Promise.resolve(queuedDocuments.shift() ?? null),
-    shareDocument(document) {
-      sharedDocuments.push(document);
+    shareDocument({ chunks, ...document }) {
+      sharedDocuments.push({ ...document, text: chunks.join('') });
       return Promise.resolve();
     },
   };

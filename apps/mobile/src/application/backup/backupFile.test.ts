@@ -33,7 +33,7 @@ describe('reading a backup', () => {
     await restoreBackupText(context, FIXTURE_TEXT);
 
     jest.setSystemTime(new Date(exportedAt));
-    expect(JSON.parse((await createBackup(context)).text)).toMatchObject({
+    expect(JSON.parse((await createBackup(context)).chunks.join(''))).toMatchObject({
       ...otherTables,
       exercises: expect.arrayContaining(exercises.filter(({ isCustom }) => isCustom)),
     });

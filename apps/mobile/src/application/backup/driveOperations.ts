@@ -76,7 +76,9 @@ export async function backUpToDrive(
   context: AppContext,
   onProgress = ignoreProgress,
 ): Promise<void> {
-  const { name, text, exportedAt } = await createBackup(context, onProgress);
+  const { name, chunks, exportedAt } = await createBackup(context, onProgress);
+  // `splice` releases the chunks, so the upload holds one copy of the text.
+  const text = chunks.splice(0).join('');
   await onProgress({ step: 'uploading', fraction: 0 });
   const { id } = await callBackupStore(context, (backupStore) =>
     backupStore.put(name, text, createTransferListener(onProgress, 'uploading', text.length)),

@@ -11,8 +11,8 @@ it('restores any reachable state into a fresh install equal to the original', as
     const [original, restored] = [await createTestContext(), await createTestContext()];
     await runOperations(original, operations);
 
-    const { text, exportedAt } = await createBackup(original);
-    await restoreBackupText(restored, text);
+    const { chunks, exportedAt } = await createBackup(original);
+    await restoreBackupText(restored, chunks.join(''));
 
     // A restore cancels the rest timer, and its backup becomes the last one.
     if (original.store.getState().activeSession) skipRest(original);

@@ -95,7 +95,7 @@ export async function createBackup(context: AppContext, onProgress = ignoreProgr
       await onProgress({ step: 'collecting', fraction });
     },
   });
-  return { name: createBackupFileName(exportedAt), exportedAt, text: chunks.join('') };
+  return { name: createBackupFileName(exportedAt), exportedAt, chunks };
 }
 
 /** Writes all data to the snapshot store's draft. A snapshot has no size limit. */

@@ -69,7 +69,7 @@ function readPortableHistory({ database }: TestContext) {
   }));
 }
 
-const exportText = async (context: TestContext) => (await exportHistory(context))!.text;
+const exportText = async (context: TestContext) => (await exportHistory(context))!.chunks.join('');
 
 it.each(['en-GB', 'de-DE'])(
   'imports an export of region %s to the same history',

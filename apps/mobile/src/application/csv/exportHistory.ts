@@ -43,6 +43,6 @@ export async function exportHistory({
   return {
     name: `trisplit-workouts-${getLocalDate(services.getCurrentTime())}.csv`,
     mimeType: 'text/csv',
-    text: chunks.join(''),
+    chunks,
   };
 }

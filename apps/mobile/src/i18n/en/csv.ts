@@ -18,7 +18,8 @@ export const csv = {
   saving: 'Saving your workouts',
   error: {
     title: 'That file can’t be imported',
-    unreadable: 'It couldn’t be opened. Save a copy on this phone and choose that one.',
+    unreadable:
+      'It couldn’t be opened. Save a copy on this phone as “CSV UTF-8” and choose that one.',
     tooLarge: 'The file is larger than the limit of {{size}} MB.',
     empty: 'The file is empty. Export your workouts again.',
     notText: 'This is a workbook or a zip archive. Save or unpack it as a CSV file first.',

@@ -14,11 +14,11 @@ export function useSaveBackupFile({ startTask }: BackupTask) {
 
   return function saveBackupFile() {
     startTask(async (onProgress) => {
-      const { name, text, exportedAt } = await createBackup(context, onProgress);
+      const { name, chunks, exportedAt } = await createBackup(context, onProgress);
       await onProgress({ step: 'sharing' });
       await context.services.documentExchange.shareDocument({
         name,
-        text,
+        chunks,
         mimeType: 'application/json',
       });
       // The share sheet does not report a cancellation, so only the user knows if a backup exists.
