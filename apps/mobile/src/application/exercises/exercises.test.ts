@@ -11,9 +11,11 @@ import { sessions } from '@/data/schema';
 import { createExerciseDraft } from '@/domain/customExercise';
 import { formatExerciseName } from '@/i18n/formatText';
 import { addAlternative } from '../program/alternativeOperations';
+import { changeSlot } from '../program/changeSlot';
 import { addSlot } from '../program/dayOperations';
 import { startSession } from '../session/sessionLifecycle';
 import { logSetEntry } from '../session/setOperations';
+import { changeWeight } from '../session/weightOperations';
 import { deleteCustomExercise } from './deleteCustomExercise';
 import { saveCustomExercise } from './saveCustomExercise';
 
@@ -109,6 +111,20 @@ it('recalculates past volume when the load type changes', async () => {
   await editExercise(exercise, { loadType: 'assisted' });
 
   expect(context.database.select().from(sessions).get().volumeKg).toBe(0);
+});
+
+it('keeps the weight of the pending sets through a load type change and a program edit', async () => {
+  const exercise = await addCustomExercise(context);
+  addSlot(context, 'push', exercise.id);
+  startSession(context, 'push');
+  const getRow = () => getActiveSession(context).exercises.at(-1);
+  logSetEntry(context, getRow().id, 0, { reps: 8, weightKg: 40 });
+  changeWeight(context, getRow().id, 30);
+
+  await editExercise(exercise, { loadType: 'assisted' });
+  changeSlot(context, getSlot(context).id, { sets: 4 });
+
+  expect(getRow().weightKg).toBe(30);
 });
 
 describe('deletion', () => {

@@ -5,6 +5,7 @@ import { createExercise } from '@/domain/defaults';
 import type { AppContext } from '../AppContext';
 import { removeUnusedPhotos } from '../removeUnusedPhotos';
 import { runTransaction } from '../runTransaction';
+import { editActiveExercise } from '../session/editActiveSession';
 
 function upsertExercise(
   { database, services }: AppContext,
@@ -25,6 +26,17 @@ function upsertExercise(
   if (fields.loadType !== stored.loadType) recalculateExerciseTotals(database, fields.id);
 }
 
+/**
+ * Runs `write` in one transaction. During a session, a slot has the highest load of its exercise,
+ * which depends on `loadType`, so the slot's weight is updated too.
+ */
+function editExercise(context: AppContext, exerciseId: string, write: () => void): void {
+  const { activeSession } = context.store.getState();
+  const activeExercise = activeSession?.exercises.find((row) => row.exerciseId === exerciseId);
+  if (activeExercise) editActiveExercise(context, activeExercise.id, write);
+  else runTransaction(context, write);
+}
+
 /** Creates or updates a custom exercise. Whether it succeeds or rejects, no unused photo remains. */
 export async function saveCustomExercise(
   context: AppContext,
@@ -37,7 +49,7 @@ export async function saveCustomExercise(
       fields.photoFileName = `${createId()}.jpg`;
       await photoStore.writeBase64(fields.photoFileName, newPhotoBase64);
     }
-    runTransaction(context, () => upsertExercise(context, fields));
+    editExercise(context, fields.id, () => upsertExercise(context, fields));
   } finally {
     await removeUnusedPhotos(context);
   }
