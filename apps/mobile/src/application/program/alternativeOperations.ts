@@ -1,8 +1,12 @@
 import { readProgramSlot, updateProgramSlot } from '@/data/programSlots';
 import type { AppContext } from '../AppContext';
 import { editProgram } from './editProgram';
+import { readAvailableExerciseIds } from './readAvailableExerciseIds';
 
-/** Inserts `exerciseId` at `index`, by default last, unless the slot already holds or lists it. */
+/**
+ * Inserts `exerciseId` at `index`, by default last, unless the slot already holds or lists it or
+ * the exercise has been deleted.
+ */
 export function addAlternative(
   context: AppContext,
   slotId: string,
@@ -15,6 +19,7 @@ export function addAlternative(
       slotId,
     );
     if (exerciseId === slotExerciseId || alternativeIds.includes(exerciseId)) return;
+    if (!readAvailableExerciseIds(context.database).has(exerciseId)) return;
     alternativeIds.splice(index ?? alternativeIds.length, 0, exerciseId);
     updateProgramSlot(context.database, slotId, { alternativeIds });
   });

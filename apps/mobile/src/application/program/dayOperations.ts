@@ -1,6 +1,5 @@
 import { createDefaultSlots } from '@/data/catalog/defaultProgram';
 import type { Database } from '@/data/database';
-import { readExercise } from '@/data/exercises';
 import { readKnownWeight } from '@/data/knownWeights';
 import {
   insertProgramSlot,
@@ -13,6 +12,7 @@ import type { Day, ProgramSlot } from '@/domain/model';
 import type { AppContext } from '../AppContext';
 import { dropSlot } from './dropSlot';
 import { editProgram } from './editProgram';
+import { readAvailableExerciseIds } from './readAvailableExerciseIds';
 
 function repositionSlot(database: Database, slot: ProgramSlot, position: number): void {
   const slots: ProgramSlot[] = readProgramSlots(database, slot.day).filter(
@@ -47,15 +47,15 @@ export function removeSlot(context: AppContext, slotId: string): void {
 /** Undoes `removeSlot`, unless the exercise has since been deleted or has rejoined the day. */
 export function restoreSlot(context: AppContext, slot: ProgramSlot): void {
   const { database } = context;
-  const isAvailable = (exerciseId: string) => !readExercise(database, exerciseId).deletedAt;
   editProgram(context, () => {
+    const availableIds = readAvailableExerciseIds(database);
     const isInDay = readProgramSlots(database, slot.day).some(
       ({ exerciseId }) => exerciseId === slot.exerciseId,
     );
-    if (isInDay || !isAvailable(slot.exerciseId)) return;
+    if (isInDay || !availableIds.has(slot.exerciseId)) return;
     insertProgramSlot(database, {
       ...slot,
-      alternativeIds: slot.alternativeIds.filter(isAvailable),
+      alternativeIds: slot.alternativeIds.filter((id) => availableIds.has(id)),
     });
     repositionSlot(database, slot, slot.position);
   });
