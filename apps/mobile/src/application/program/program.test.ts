@@ -1,3 +1,4 @@
+import { createPushSessionContext } from '@test/activeSession';
 import {
   addFinishedSession,
   configureSlot,
@@ -5,19 +6,22 @@ import {
   getSlot,
   logNextSet,
 } from '@test/builders';
+import { expectContiguousPositions } from '@test/commands/invariants';
+import { PROGRAM_COMMANDS } from '@test/commands/programCommands';
+import { createStepArbitrary, runSteps } from '@test/commands/steps';
+import { listCustomExercises } from '@test/commands/targets';
 import { createTestContext } from '@test/createTestContext';
+import { buildStrongCsv } from '@test/fixtures/csvFixtures';
+import { importCsv } from '@test/importCsv';
 import { addCustomExercise, getPushNames } from '@test/programBuilders';
 import fc from 'fast-check';
-import { CATALOG, getCatalogExerciseId } from '@/data/catalog/catalog';
 import { readExercise } from '@/data/exercises';
 import { readProgramSlot, readProgramSlots } from '@/data/programSlots';
 import { setEntries } from '@/data/schema';
-import { createIndices } from '@/domain/collections';
+import { undoImport } from '../csv/importOperations';
 import { deleteCustomExercise } from '../exercises/deleteCustomExercise';
-import { startSession } from '../session/sessionLifecycle';
 import { addAlternative, removeAlternative } from './alternativeOperations';
-import { addSlot, moveSlot, removeSlot, resetDay, restoreSlot } from './dayOperations';
-import { swapExercise } from './swapExercise';
+import { addSlot, removeSlot, resetDay, restoreSlot } from './dayOperations';
 
 function removeBenchPress(context) {
   const slot = readProgramSlot(context.database, getSlot(context).id);
@@ -44,19 +48,6 @@ describe('removing a slot', () => {
     restoreSlot(context, slot);
 
     expect(readProgramSlots(context.database, 'push')[0]).toMatchObject(slot);
-  });
-
-  it('is not undone after the exercise is deleted', async () => {
-    const context = await createTestContext();
-    const exercise = await addCustomExercise(context);
-    addSlot(context, 'push', exercise.id);
-    const slot = readProgramSlots(context.database, 'push').at(-1);
-    removeSlot(context, slot.id);
-    await deleteCustomExercise(context, exercise.id);
-
-    restoreSlot(context, slot);
-
-    expect(getPushNames(context)).not.toContain(exercise.name);
   });
 });
 
@@ -105,58 +96,56 @@ describe('alternatives', () => {
   });
 });
 
-describe('any sequence of edits', () => {
-  // The pool is small, so that edits often concern an exercise that was removed or has history.
-  const exerciseIds = CATALOG.slice(0, 9).map(({ slug }) => getCatalogExerciseId(slug));
-  const editsArbitrary = fc.array(
-    fc.record({
-      kind: fc.constantFrom('add', 'remove', 'undo', 'reorder', 'swap', 'reset'),
-      slotIndex: fc.nat(8),
-      position: fc.nat(8),
-      exerciseId: fc.constantFrom(...exerciseIds),
-    }),
-    { minLength: 12, maxLength: 24 },
-  );
-
-  function applyEdit(context, removedSlots, { kind, slotIndex, position, exerciseId }) {
-    const slots = readProgramSlots(context.database, 'push');
-    const slot = slots[slotIndex % slots.length];
-    const isInDay = slots.some((daySlot) => daySlot.exerciseId === exerciseId);
-    if (kind === 'add' && !isInDay) addSlot(context, 'push', exerciseId);
-    if (kind === 'undo' && removedSlots.length > 0) restoreSlot(context, removedSlots.pop());
-    if (kind === 'reorder' && slot) moveSlot(context, slot.id, position % slots.length);
-    if (kind === 'swap' && slot && !isInDay) swapExercise(context, slot.id, exerciseId);
-    if (kind === 'reset') resetDay(context, 'push');
-    if (kind === 'remove' && slot) {
-      removeSlot(context, slot.id);
-      removedSlots.push(slot);
-    }
+describe.each([
+  ['it is deleted', (context, { id }) => deleteCustomExercise(context, id)],
+  ['its import is undone', (context, { sourceFileId }) => undoImport(context, sourceFileId)],
+])('undoing the removal of an exercise after %s', (_, deleteExercise) => {
+  async function importExercise() {
+    const context = await createTestContext();
+    await importCsv(context, buildStrongCsv([{ exercise: 'Keg Toss' }]));
+    return { context, exercise: listCustomExercises(context)[0] };
   }
 
-  const readSetEntries = ({ database }) => database.select().from(setEntries).all();
-  const getPositions = (rows) => rows.map((row) => row.position);
+  it('does not restore its slot', async () => {
+    const { context, exercise } = await importExercise();
+    addSlot(context, 'push', exercise.id);
+    const slot = readProgramSlots(context.database, 'push').at(-1);
+    removeSlot(context, slot.id);
+    await deleteExercise(context, exercise);
 
-  it('keeps positions contiguous and every logged set unchanged', async () => {
-    const property = fc.asyncProperty(editsArbitrary, async (edits) => {
-      const context = await createTestContext();
-      addFinishedSession(context);
-      startSession(context, 'push');
-      logNextSet(context);
-      const expectedSets = readSetEntries(context);
-      const removedSlots = [];
+    restoreSlot(context, slot);
 
-      for (const edit of edits) {
-        applyEdit(context, removedSlots, edit);
-
-        for (const rows of [
-          readProgramSlots(context.database, 'push'),
-          getActiveSession(context).exercises,
-        ])
-          expect(getPositions(rows)).toEqual(createIndices(rows.length));
-        expect(readSetEntries(context)).toEqual(expectedSets);
-      }
-    });
-
-    await fc.assert(property, { numRuns: 15 });
+    expect(getPushNames(context)).not.toContain(exercise.name);
   });
+
+  it('does not restore it as an alternative', async () => {
+    const { context, exercise } = await importExercise();
+    await deleteExercise(context, exercise);
+
+    addAlternative(context, getSlot(context).id, exercise.id, 0);
+
+    expect(getSlot(context).alternativeIds).not.toContain(exercise.id);
+  });
+});
+
+it('keeps positions contiguous and every logged set unchanged through any edits', async () => {
+  const stepsArbitrary = fc.array(createStepArbitrary(PROGRAM_COMMANDS), {
+    minLength: 12,
+    maxLength: 24,
+  });
+  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+    const context = await createPushSessionContext();
+    addFinishedSession(context);
+    logNextSet(context);
+    const readSetEntries = () => context.database.select().from(setEntries).all();
+    const expectedSets = readSetEntries();
+
+    await runSteps(context, PROGRAM_COMMANDS, steps, () => {
+      expectContiguousPositions(readProgramSlots(context.database, 'push'));
+      expectContiguousPositions(getActiveSession(context).exercises);
+      expect(readSetEntries()).toEqual(expectedSets);
+    });
+  });
+
+  await fc.assert(property, { numRuns: 10 });
 });

@@ -1,4 +1,7 @@
 import { configureSlot, getActiveExercise, getActiveSession, logNextSet } from '@test/builders';
+import { REST_COMMANDS } from '@test/commands/restCommands';
+import { SET_COMMANDS } from '@test/commands/setCommands';
+import { createStepArbitrary, runSteps } from '@test/commands/steps';
 import { createTestContext } from '@test/createTestContext';
 import { moveClock } from '@test/testTime';
 import fc from 'fast-check';
@@ -9,7 +12,7 @@ import {
   replaceSession,
   startSession,
 } from '../session/sessionLifecycle';
-import { addPendingSet, unlogSetEntry } from '../session/setOperations';
+import { unlogSetEntry } from '../session/setOperations';
 import { stepWeight } from '../session/weightOperations';
 import { dismissAlertBanner, findBannerPermission } from './alertBanner';
 import {
@@ -17,7 +20,7 @@ import {
   requestExactAlarms,
   watchAlertPermissions,
 } from './alertPermissions';
-import { adjustRest, changeRestMode, skipRest } from './restOperations';
+import { adjustRest, skipRest } from './restOperations';
 import { sendTestAlert } from './sendTestAlert';
 import { syncRestNotification } from './syncRestNotification';
 import { watchRestDeadline } from './watchRestDeadline';
@@ -103,25 +106,13 @@ describe('the notification', () => {
       await new Promise((resolve) => setTimeout(resolve, 200));
       await scheduleNotification(notification);
     };
-    const actions = {
-      log() {
-        addPendingSet(context, getActiveExercise(context).id);
-        logNextSet(context);
-      },
-      extend: () => adjustRest(context, 15),
-      power: () => changeRestMode(context, 'power'),
-      hypertrophy: () => changeRestMode(context, 'hypertrophy'),
-      skip: () => skipRest(context),
-    };
-    const stepArbitrary = fc.tuple(fc.constantFrom(...Object.keys(actions)), fc.nat(300));
+    const commands = { ...REST_COMMANDS, logSetEntry: SET_COMMANDS.logSetEntry };
+    const maxDelayMs = 300;
 
     await fc.assert(
-      fc.asyncProperty(fc.array(stepArbitrary), async (steps) => {
+      fc.asyncProperty(fc.array(createStepArbitrary(commands, maxDelayMs)), async (steps) => {
         replaceSession(context, 'push', 'discard');
-        for (const [actionName, delayMs] of steps) {
-          actions[actionName]();
-          await jest.advanceTimersByTimeAsync(delayMs);
-        }
+        await runSteps(context, commands, steps);
         await jest.runAllTimersAsync();
 
         expect(notifier.scheduledNotification?.dueAtMs).toBe(

@@ -14,14 +14,17 @@ import {
   getSlot,
   logNextSet,
 } from '@test/builders';
+import { expectSessionToFollowSlots } from '@test/commands/invariants';
+import { groupStoredSets } from '@test/commands/model';
+import { SWAP_COMMANDS } from '@test/commands/sessionExerciseCommands';
+import { SET_COMMANDS } from '@test/commands/setCommands';
+import { createStepArbitrary, runSteps } from '@test/commands/steps';
 import fc from 'fast-check';
 import { getCatalogExerciseId } from '@/data/catalog/catalog';
 import { updateExercise } from '@/data/exercises';
 import { readProgramSlot, readProgramSlots } from '@/data/programSlots';
-import { readSwapOptions } from '@/data/swapOptions';
 import { hasPendingSets } from '@/domain/setChips';
 import { changeSlot } from '../program/changeSlot';
-import { swapExercise } from '../program/swapExercise';
 import { finishSession, startSession } from './sessionLifecycle';
 import {
   addExerciseForToday,
@@ -131,36 +134,18 @@ describe('swap', () => {
   );
 
   it('keeps one row per slot and every logged set through any sequence of swaps', async () => {
-    const stepArbitrary = fc.record({
-      slotIndex: fc.nat(1),
-      alternativeIndex: fc.nat(1),
-      isTodayOnly: fc.boolean(),
-      logsSet: fc.boolean(),
-    });
-    const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 8 }), async (steps) => {
+    const commands = {
+      ...SWAP_COMMANDS,
+      logSetEntry: { ...SET_COMMANDS.logSetEntry, frequency: 3 },
+    };
+    const property = fc.asyncProperty(fc.array(createStepArbitrary(commands)), async (steps) => {
       const context = await createPushSessionContext();
-      const slotIds = readProgramSlots(context.database, 'push').map(({ id }) => id);
-      const expectedSetSlugs = [];
 
-      for (const { slotIndex, alternativeIndex, isTodayOnly, logsSet } of steps) {
-        const row = getActiveSession(context).exercises.find(
-          ({ slotId }) => slotId === slotIds[slotIndex],
-        );
-        if (logsSet && hasPendingSets(row)) {
-          logNextSet(context, undefined, row.exercise.slug);
-          expectedSetSlugs.push(row.exercise.slug);
-        }
-        const { exercise } = readSwapOptions(context.database, 'push', row).alternatives[
-          alternativeIndex
-        ];
-        if (isTodayOnly) swapExerciseForToday(context, row.id, exercise.id);
-        else swapExercise(context, row.slotId, exercise.id);
-      }
+      const model = await runSteps(context, commands, steps);
 
-      const rows = getActiveSession(context).exercises;
-      const setSlugs = rows.flatMap((row) => row.workingSets.map(() => row.exercise.slug));
-      expect(rows.flatMap(({ slotId }) => slotId ?? [])).toEqual(slotIds);
-      expect(setSlugs.sort()).toEqual(expectedSetSlugs.sort());
+      const session = getActiveSession(context);
+      expectSessionToFollowSlots(session, readProgramSlots(context.database, 'push'));
+      expect(groupStoredSets([session])).toEqual(model.sets);
     });
     await fc.assert(property, { numRuns: 15 });
   });
