@@ -57,12 +57,12 @@ export const SQUAT_DEMOS: DemosBySlug = {
         pelvisY: [93, 41],
       });
       const arm = poseOpenHandArm(body, {
-        grip: [27, 60.6, 13.4],
-        elbowPole: [0.1, -0.4, 1],
-        palmNormal: [0, 1, -1],
-        fingerAxis: [0, -1, -1],
+        grip: [26.5, 57.3, 8.2],
+        elbowPole: [0, lerp(0.07, 0.4, phase), 1],
+        palmNormal: [0, 1, -0.6],
+        fingerAxis: [0, -0.6, -1],
       });
-      return { ...body, ...arm, shoulderOffset: [0, 0, 4] };
+      return { ...body, ...arm, shoulderOffset: [0, 0, 6.5] };
     },
     createEquipment: ({ pose }) => createBarbell(getChestPoint(pose, FRONT_RACK_CENTER)),
   },
