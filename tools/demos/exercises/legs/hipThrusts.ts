@@ -11,7 +11,7 @@ const BACK_CONTACT: Point = [0, 36, -10.5];
 
 export const HIP_THRUST_DEMOS: DemosBySlug = {
   'hip-thrust': {
-    view: { azimuth: 109, elevation: 3 },
+    view: { azimuth: 84, elevation: 1 },
     stillPhase: 1,
     getPose(phase) {
       const pitch = lerp(-42, -90, phase);
@@ -29,7 +29,7 @@ export const HIP_THRUST_DEMOS: DemosBySlug = {
     },
     createEquipment: ({ pose }) => [
       ...createTransverseBench(BENCH_EDGE),
-      ...createBarbell(pose.grip, 18),
+      ...createBarbell(pose.grip, 14),
       createAxle(pose.grip, [-20, 20], 4, UPHOLSTERY, { bevel: 1.5 }),
     ],
   },

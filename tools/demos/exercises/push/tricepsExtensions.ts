@@ -81,7 +81,7 @@ export const TRICEPS_EXTENSION_DEMOS: DemosBySlug = {
       createPushdownTower(phase, createStraightBar(pose.grip, 29)),
   },
   'overhead-cable-extension': {
-    view: { azimuth: 56, elevation: 8 },
+    view: { azimuth: 37, elevation: 6 },
     stillPhase: 0.5,
     stillMinY: 72,
     getPose(phase) {
