@@ -419,7 +419,7 @@ export const PUSH_EXERCISES: CatalogEntry[] = [
     secondaryMuscles: [],
     aliases: ['Dumbbell Triceps Extension'],
     instructionSteps: [
-      'Hold one dumbbell overhead with both hands under its top end.',
+      'Sit upright and hold one dumbbell overhead with both hands under its top end.',
       'Keep your ribs down and your elbows close to your head.',
       'Lower the dumbbell behind your head.',
       'Straighten your arms without moving your upper arms.',
@@ -470,7 +470,7 @@ export const PUSH_EXERCISES: CatalogEntry[] = [
     secondaryMuscles: [],
     aliases: ['Dumbbell Kickback'],
     instructionSteps: [
-      'Lean forward with a flat back and your knees slightly bent.',
+      'Take a dumbbell in each hand and lean forward with a flat back, knees slightly bent.',
       'Hold your upper arms along your sides with your elbows bent.',
       'Straighten your arms behind you.',
       'Bend your elbows again without dropping them.',
