@@ -24,7 +24,7 @@ export const BACKUP_COMMANDS = {
     frequency: 2,
     run: (context) => createBackup(context),
     updateModel: ({ model }, { result }) =>
-      model.backupFiles.push({ text: result.text, sets: model.sets }),
+      model.backupFiles.push({ text: result.chunks.join(''), sets: model.sets }),
   },
   restoreBackupFile: {
     frequency: 2,

@@ -54,6 +54,6 @@ export function expectConsistentData(context) {
 }
 
 export async function expectValidBackup(context) {
-  const backup = await readBackupText((await createBackup(context)).text);
+  const backup = await readBackupText((await createBackup(context)).chunks.join(''));
   expect(backup.sets).toHaveLength(Object.values(context.model.sets).flat().length);
 }
