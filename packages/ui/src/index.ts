@@ -12,6 +12,7 @@ export { Badge } from './display/Badge';
 export { Banner } from './display/Banner';
 export { BusyState } from './display/BusyState';
 export { Card, InverseCard, PressableCard } from './display/Card';
+export { CheckMark } from './display/CheckMark';
 export { EmptyState } from './display/EmptyState';
 export { FadeIn } from './display/FadeIn';
 export { Icon } from './display/Icon';

@@ -1,13 +1,18 @@
 import { and, count, desc, eq, inArray } from 'drizzle-orm';
 import { groupBy } from '@/domain/collections';
-import type { SessionExercise, SetValues } from '@/domain/model';
+import type { PersonalRecord, SessionExercise, SetValues } from '@/domain/model';
 import type { Database } from './database';
+import { findExercise } from './exercises';
+import { readRecords } from './records';
 import { sessionExercises, setEntries } from './schema';
 import { matchCountedRows } from './sessionExercises';
 
 export const HISTORY_PAGE_SIZE = 12;
 
-export type ExerciseHistoryEntry = SessionExercise & { workingSets: SetValues[] };
+export type ExerciseHistoryEntry = SessionExercise & {
+  workingSets: SetValues[];
+  records: PersonalRecord[];
+};
 
 /** Returns the number of finished sessions that have a working set of `exerciseId`. */
 export function countExerciseHistory(database: Database, exerciseId: string): number {
@@ -25,6 +30,8 @@ export function readExerciseHistoryPage(
   exerciseId: string,
   pageIndex: number,
 ): ExerciseHistoryEntry[] {
+  const exercise = findExercise(database, exerciseId);
+  if (!exercise) return [];
   const rows = database
     .select()
     .from(sessionExercises)
@@ -42,5 +49,9 @@ export function readExerciseHistoryPage(
     .orderBy(setEntries.setIndex)
     .all();
   const setsByRowId = groupBy(sets, (set) => set.sessionExerciseId);
-  return rows.map((row) => ({ ...row, workingSets: setsByRowId.get(row.id) ?? [] }));
+  return rows.map((row) => ({
+    ...row,
+    workingSets: setsByRowId.get(row.id) ?? [],
+    records: readRecords(database, row, exercise.loadType),
+  }));
 }

@@ -3,9 +3,12 @@ import type { Exercise } from '@/domain/model';
 import { requireRow, type Database } from './database';
 import { exercises, setEntries } from './schema';
 
+export function findExercise(database: Database, exerciseId: string): Exercise | undefined {
+  return database.select().from(exercises).where(eq(exercises.id, exerciseId)).get();
+}
+
 export function readExercise(database: Database, exerciseId: string): Exercise {
-  const row = database.select().from(exercises).where(eq(exercises.id, exerciseId)).get();
-  return requireRow(row, 'exercises', exerciseId);
+  return requireRow(findExercise(database, exerciseId), 'exercises', exerciseId);
 }
 
 /** Returns every exercise, deleted ones included, ordered by name. */

@@ -1,8 +1,15 @@
 import { eq, sql } from 'drizzle-orm';
 import { groupBy } from '@/domain/collections';
-import type { ActiveSession, SessionDetail, SessionExerciseDetail } from '@/domain/model';
+import type {
+  ActiveSession,
+  SessionDetail,
+  SessionExerciseDetail,
+  SetRecord,
+} from '@/domain/model';
 import type { Database } from './database';
 import { definePreparedQuery } from './definePreparedQuery';
+import { isLastPlanComplete } from './recentResults';
+import { readSetRecords } from './records';
 import { exercises, sessionExercises, setEntries } from './schema';
 import { findActiveSessionRow, findSession } from './sessions';
 import { readPreviousSets } from './setEntries';
@@ -55,12 +62,21 @@ export function findSessionDetail(
   return session && { ...session, exercises: readSessionExerciseDetails(database, sessionId) };
 }
 
+/** Returns the records that a session set, in the order of its exercises. */
+export function readSessionRecords(database: Database, sessionId: string): SetRecord[] {
+  return readSessionExerciseDetails(database, sessionId).flatMap((detail) =>
+    readSetRecords(database, detail),
+  );
+}
+
 export function findActiveSession(database: Database): ActiveSession | undefined {
   const session = findActiveSessionRow(database);
   if (!session) return undefined;
   const activeExercises = readSessionExerciseDetails(database, session.id).map((detail) => ({
     ...detail,
     previousSets: readPreviousSets(database, detail.exerciseId),
+    isLastPlanComplete: isLastPlanComplete(database, detail.exerciseId, session.id),
+    records: readSetRecords(database, detail),
   }));
   return { ...session, exercises: activeExercises };
 }

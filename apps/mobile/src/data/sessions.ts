@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, desc, eq, lt, lte } from 'drizzle-orm';
 import type { Session } from '@/domain/model';
 import type { Database } from './database';
 import { sessions } from './schema';
@@ -9,6 +9,26 @@ export function findSession(database: Database, sessionId: string): Session | un
 
 export function findActiveSessionRow(database: Database): Session | undefined {
   return database.select().from(sessions).where(eq(sessions.state, 'active')).get();
+}
+
+/** Returns the finished session of the same day that precedes `sessionId`. */
+export function findPreviousSession(database: Database, sessionId: string): Session | undefined {
+  const session = findSession(database, sessionId);
+  if (!session) return undefined;
+  return database
+    .select()
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.state, 'finished'),
+        eq(sessions.day, session.day),
+        lte(sessions.localDate, session.localDate),
+        lt(sessions.startedAt, session.startedAt),
+      ),
+    )
+    .orderBy(desc(sessions.localDate), desc(sessions.startedAt))
+    .limit(1)
+    .get();
 }
 
 export function insertSession(database: Database, session: Session): void {

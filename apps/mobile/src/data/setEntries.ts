@@ -19,11 +19,14 @@ const getWorkingSetsQuery = definePreparedQuery((database) =>
     .prepare(),
 );
 
+export function readWorkingSets(database: Database, sessionExerciseId: string): SetValues[] {
+  return getWorkingSetsQuery(database).all({ sessionExerciseId });
+}
+
 /** Returns the working sets of `exerciseId` in the most recent finished session that has any. */
 export function readPreviousSets(database: Database, exerciseId: string): SetValues[] {
   const sessionExercise = findLatestSessionExercise(database, exerciseId);
-  if (!sessionExercise) return [];
-  return getWorkingSetsQuery(database).all({ sessionExerciseId: sessionExercise.id });
+  return sessionExercise ? readWorkingSets(database, sessionExercise.id) : [];
 }
 
 export function insertSetEntry(database: Database, setEntry: SetEntry): void {

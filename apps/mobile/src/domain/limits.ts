@@ -3,6 +3,8 @@ export type Range = { min: number; max: number };
 
 export const WEIGHT_KG_RANGE: Range = { min: 0, max: 1000 };
 export const INCREMENT_KG_RANGE: Range = { min: 0.1, max: 100 };
+/** In the display unit. */
+export const BAR_WEIGHT_RANGE: Range = { min: 0, max: 100 };
 export const PLANNED_SETS_RANGE: Range = { min: 1, max: 10 };
 export const PLANNED_REPS_RANGE: Range = { min: 1, max: 50 };
 export const LOGGED_REPS_RANGE: Range = { min: 0, max: 999 };

@@ -67,9 +67,9 @@ export type Exercise = {
   /** File name relative to the photo directory, whose absolute path changes on iOS updates. */
   photoFileName: string | null;
   isCustom: boolean;
-  /** `weightKg` of the slot that last held this exercise; null until it leaves a slot. */
+  /** The `weightKg` that this exercise last had in a slot or session; null until one is saved. */
   lastWeightKg: number | null;
-  /** `incrementKg` of the slot that last held this exercise. */
+  /** The `incrementKg` that this exercise last had in a slot or session. */
   lastIncrementKg: number | null;
   sourceFileId: string | null;
   createdAt: Date;
@@ -202,9 +202,20 @@ export type SessionExerciseDetail = SessionExercise & {
 
 export type SessionDetail = Session & { exercises: SessionExerciseDetail[] };
 
+export type RecordMetric = 'weight' | 'addedWeight' | 'assistance' | 'oneRepMax' | 'reps';
+
+/** Derived from history on each read, never stored. `value` is a rep count or a weight in kg. */
+export type PersonalRecord = { metric: RecordMetric; value: number };
+
+/** A record with the set that holds it. */
+export type SetRecord = PersonalRecord & { sessionExerciseId: string; setEntryId: string };
+
 export type ActiveExercise = SessionExerciseDetail & {
   /** Working sets of the most recent finished session that contains the exercise. */
   previousSets: SetValues[];
+  /** False when the last session that planned the exercise skipped it or any of its sets. */
+  isLastPlanComplete: boolean;
+  records: SetRecord[];
 };
 
 export type ActiveSession = Session & { exercises: ActiveExercise[] };

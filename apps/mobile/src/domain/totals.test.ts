@@ -1,4 +1,4 @@
-import { calculateExerciseTotals } from './totals';
+import { calculateExerciseTotals, calculateVolumeChangePercent } from './totals';
 
 const SETS = [
   { weightKg: 100, reps: 3 },
@@ -25,3 +25,14 @@ it('makes the least assistance the top set', () => {
 it('counts no volume for assistance', () => {
   expect(calculateExerciseTotals(SETS, 'assisted').volumeKg).toBe(0);
 });
+
+it.each([
+  [6240, 6000, 4],
+  [5400, 6000, -10],
+  [500, 0, null],
+])(
+  'calculates a volume of %d after %d as a change of %s percent',
+  (volumeKg, previousKg, expected) => {
+    expect(calculateVolumeChangePercent(volumeKg, previousKg)).toBe(expected);
+  },
+);

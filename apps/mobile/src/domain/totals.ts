@@ -61,3 +61,12 @@ export function calculateSessionTotals(exerciseTotals: SessionTotals[]): Session
     volumeKg: sumBy(exerciseTotals, (totals) => totals.volumeKg),
   };
 }
+
+/** Returns the change from `previousVolumeKg` in whole percent, or null when either volume is 0. */
+export function calculateVolumeChangePercent(
+  volumeKg: number,
+  previousVolumeKg: number,
+): number | null {
+  if (volumeKg === 0 || previousVolumeKg === 0) return null;
+  return Math.round((volumeKg / previousVolumeKg - 1) * 100);
+}

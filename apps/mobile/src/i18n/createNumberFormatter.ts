@@ -1,7 +1,10 @@
-import type { LoadType, SetValues, Unit } from '@/domain/model';
+import type { LoadType, PersonalRecord, SetValues, Unit } from '@/domain/model';
+import { stackPlates, type PlateStack } from '@/domain/plates';
 import { convertFromKg, getDisplayWeight } from '@/domain/weight';
 import type { Region } from '@/services/Services';
 import { i18n } from './i18n';
+
+const MAX_PLATE_REPEAT_COUNT = 2;
 
 /** Creates the functions that format numbers for `region` and weights in `unit`. */
 export function createNumberFormatter(region: Region, unit: Unit) {
@@ -51,6 +54,19 @@ export function createNumberFormatter(region: Region, unit: Unit) {
     return runs.map(({ load, reps }) => `${load} × ${reps.join(', ')}`).join(' · ');
   }
 
+  /** `25`, or `3 × 25` for a stack of three plates. */
+  const formatPlateStack = ({ size, count }: PlateStack) =>
+    count > 1 ? `${count} × ${formatNumber(size)}` : formatNumber(size);
+
+  /** `[25, 25, 25, 1.25]` → `3 × 25 + 1.25` */
+  function formatPlates(plates: number[]): string {
+    if (plates.length === 0) return i18n.t('guidance.plates.noPlates');
+    return stackPlates(plates, MAX_PLATE_REPEAT_COUNT).map(formatPlateStack).join(' + ');
+  }
+
+  const formatRecordValue = ({ metric, value }: PersonalRecord) =>
+    metric === 'reps' ? formatNumber(value) : formatWeight(value);
+
   return {
     unit,
     formatNumber,
@@ -62,5 +78,8 @@ export function createNumberFormatter(region: Region, unit: Unit) {
     formatWeightChangeValue,
     formatLoad,
     formatSets,
+    formatPlateStack,
+    formatPlates,
+    formatRecordValue,
   };
 }

@@ -1,7 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
-import { twJoin } from 'tailwind-merge';
-import { Icon } from '../display/Icon';
+import { CheckMark } from '../display/CheckMark';
 import { List, ListRow } from '../layout/List';
 
 export type OptionListProps<Value> = {
@@ -24,18 +22,7 @@ export function OptionList<Value>({ options, value, onChange }: OptionListProps<
               aria-checked={isSelected}
               title={option.label}
               caption={option.caption}
-              trailing={
-                <View
-                  className={twJoin(
-                    'size-6 items-center justify-center rounded-full',
-                    isSelected ? 'bg-accent' : 'border-2 border-foreground/25',
-                  )}
-                >
-                  {isSelected && (
-                    <Icon icon={Check} size={14} color="accent-foreground" strokeWidth={3} />
-                  )}
-                </View>
-              }
+              trailing={<CheckMark isChecked={isSelected} />}
               onPress={() => onChange(option.value)}
             />
           );

@@ -25,7 +25,11 @@ export type ColorToken =
   | 'separator'
   | 'accent'
   | 'accent-soft'
-  | 'gold-fill';
+  | 'gold-fill'
+  | 'green'
+  | 'steel'
+  | 'highlight'
+  | 'shade';
 
 /** Returns the current theme's value of `token`, for components that take no class names. */
 export function useThemeColor(token: ColorToken): string {

@@ -16,7 +16,7 @@ const BACKGROUNDS_BY_TEXT = {
   rust: ['background', 'surface'],
   teal: ['background', 'surface'],
   gold: ['background', 'surface'],
-  'on-fill': ['rust', 'teal'],
+  'on-fill': ['rust', 'teal', 'green'],
   'on-gold-fill': ['gold-fill'],
 };
 

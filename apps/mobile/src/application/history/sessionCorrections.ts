@@ -39,6 +39,13 @@ export function correctSessionDay(context: AppContext, sessionId: string, day: D
   );
 }
 
+/** Saves the note of a finished session. An empty `note` removes it. */
+export function saveSessionNote(context: AppContext, sessionId: string, note: string): void {
+  editFinishedSession(context, sessionId, () =>
+    updateSession(context.database, sessionId, { note }),
+  );
+}
+
 /** Deletes a finished session with its sets. */
 export function deleteFinishedSession(context: AppContext, sessionId: string): void {
   runTransaction(context, () => {

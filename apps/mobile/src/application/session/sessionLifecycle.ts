@@ -53,9 +53,10 @@ function markSessionFinished(
   if (!lastSet) throw new Error(`Cannot finish session ${session.id}: it has no working set`);
 
   for (const activeExercise of session.exercises) {
-    const { id, workingSets } = activeExercise;
+    const { id, workingSets, warmupSets } = activeExercise;
     if (workingSets.length > 0) saveSessionKnownWeight(database, activeExercise);
     reindexSetEntries(database, workingSets);
+    reindexSetEntries(database, warmupSets);
     updateSessionExercise(database, id, {
       slotId: null,
       weightKg: calculateNextWeightKg(activeExercise),

@@ -24,7 +24,6 @@ export const journal = {
   session: {
     edit: 'Edit',
     editTitle: 'Edit workout',
-    note: 'Note',
     exercises: 'Exercises',
     addExercise: 'Add exercise',
     changeDate: 'Change date',

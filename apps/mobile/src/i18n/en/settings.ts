@@ -20,6 +20,14 @@ export const settings = {
     caption: 'What one tap on + adds, unless an exercise has its own increment',
     field: 'Increment',
   },
+  barbell: {
+    title: 'Bar and plates',
+    caption: 'For the “Per side” line on barbell lifts. Kilograms and pounds each keep their own.',
+    barWeight: 'Bar weight',
+    plates: 'Plates at your gym ({{unit}})',
+    plate: '{{weight}} plates',
+    noPlates: 'Choose at least one plate size',
+  },
   rest: {
     title: { hypertrophy: 'Hypertrophy rest', power: 'Power rest' },
     caption: {

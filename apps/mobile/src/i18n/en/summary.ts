@@ -3,6 +3,9 @@ export const summary = {
   duration: 'Duration',
   sets: 'Sets',
   volume: 'Volume',
+  volumeUp: 'Volume, up {{percent}}%',
+  volumeDown: 'Volume, down {{percent}}%',
+  volumeUnchanged: 'Volume, no change',
   weightIncreases: 'Weight increases',
   setsDone: 'Sets done',
 } as const;

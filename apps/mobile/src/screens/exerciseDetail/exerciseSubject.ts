@@ -1,5 +1,5 @@
 import type { Database } from '@/data/database';
-import { readExercise, readExercises } from '@/data/exercises';
+import { findExercise, readExercise } from '@/data/exercises';
 import { findProgramSlot } from '@/data/programSlots';
 import { findActiveSession } from '@/data/sessionDetails';
 import { getFollowedSlotId, isDetached } from '@/domain/activeExercise';
@@ -22,7 +22,7 @@ export function getPlannedValues(plan: ExercisePlan): ActiveExercise | ProgramSl
 }
 
 function findCatalogSubject(database: Database, exerciseId: string): ExerciseSubject | undefined {
-  const exercise = readExercises(database).find(({ id }) => id === exerciseId);
+  const exercise = findExercise(database, exerciseId);
   return exercise && { exercise };
 }
 

@@ -1,5 +1,6 @@
 import { InverseCard, Screen, ScreenContent } from '@trisplit/ui';
 import { useState } from 'react';
+import { SessionNote } from '@/components/notes/SessionNote';
 import { SessionStatistics } from '@/components/session/SessionStatistics';
 import { findSessionDetail } from '@/data/sessionDetails';
 import type { SessionDetail } from '@/domain/model';
@@ -7,7 +8,6 @@ import { useQuery } from '@/hooks/useQuery';
 import type { RootScreenProps } from '@/navigation/routes';
 import { ExercisesSection } from './components/ExercisesSection';
 import { MissingSession } from './components/MissingSession';
-import { NoteSection } from './components/NoteSection';
 import { SessionDetailHeader } from './components/SessionDetailHeader';
 import { useDeleteSession } from './useDeleteSession';
 
@@ -22,7 +22,7 @@ function SessionDetailContent({ session, onDeleted }: SessionDetailContentProps)
         <InverseCard>
           <SessionStatistics session={session} />
         </InverseCard>
-        <NoteSection session={session} />
+        <SessionNote session={session} />
         <ExercisesSection session={session} onRemoveOnlySet={requestOnlySetRemoval} />
       </ScreenContent>
     </>

@@ -7,6 +7,7 @@ import { UnitControl } from '@/components/UnitControl';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { AppearanceRow } from './components/AppearanceRow';
 import { BackupRow } from './components/BackupRow';
+import { BarbellRow } from './components/BarbellRow';
 import { DefaultIncrementRow } from './components/DefaultIncrementRow';
 import { ExportCsvRow } from './components/ExportCsvRow';
 import { RestAlertsSection } from './components/RestAlertsSection';
@@ -29,6 +30,7 @@ export function SettingsScreen() {
             />
             <ScheduleRow />
             <DefaultIncrementRow />
+            <BarbellRow />
           </ListCard>
         </Section>
         <RestTimerSection />

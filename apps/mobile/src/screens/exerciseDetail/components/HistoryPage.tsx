@@ -2,6 +2,7 @@ import { Icon, PressableCard, Text } from '@trisplit/ui';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RecordBadges } from '@/components/RecordBadges';
 import { readExerciseHistoryPage, type ExerciseHistoryEntry } from '@/data/exerciseHistory';
 import type { Exercise, LoadType } from '@/domain/model';
 import { useAppState } from '@/hooks/useAppState';
@@ -17,7 +18,7 @@ function HistoryRow({ entry, loadType }: HistoryRowProps) {
   const { formatRelativeDate, formatSets, formatWeight } = useFormatter();
   const navigation = useRootNavigation();
   const today = useAppState((state) => state.today);
-  const { sessionId, localDate, workingSets, bestOneRepMaxKg } = entry;
+  const { sessionId, localDate, workingSets, bestOneRepMaxKg, records } = entry;
   return (
     <PressableCard
       className="flex-row items-center gap-2 py-3"
@@ -35,6 +36,7 @@ function HistoryRow({ entry, loadType }: HistoryRowProps) {
           )}
         </View>
         <Text variant="heading">{formatSets(workingSets, loadType)}</Text>
+        <RecordBadges records={records} />
       </View>
       <Icon icon={ChevronRight} size={18} color="muted" />
     </PressableCard>

@@ -2,6 +2,7 @@ import { Card, Text } from '@trisplit/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Exercise } from '@/domain/model';
+import { ExerciseNote } from './ExerciseNote';
 import { MusclesCard } from './MusclesCard';
 
 type InstructionStepProps = { number: number; text: string };
@@ -36,6 +37,7 @@ export function HowToTab({ exercise }: HowToTabProps) {
           </View>
         )}
       </Card>
+      <ExerciseNote exercise={exercise} />
     </>
   );
 }

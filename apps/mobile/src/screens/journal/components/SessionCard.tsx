@@ -1,11 +1,14 @@
-import { Icon, PressableCard, Separator, Text } from '@trisplit/ui';
+import { Badge, Icon, PressableCard, Separator, Text } from '@trisplit/ui';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DAY_COLORS } from '@/components/dayColors';
+import { readSessionRecords } from '@/data/sessionDetails';
 import { listPerformedExercises } from '@/domain/finishedSession';
 import type { SessionDetail } from '@/domain/model';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useQuery } from '@/hooks/useQuery';
 import { formatDuration, formatExerciseName } from '@/i18n/formatText';
 
 const PREVIEW_EXERCISE_COUNT = 3;
@@ -15,6 +18,8 @@ type SessionCardProps = { session: SessionDetail; onPress: () => void };
 export function SessionCard({ session, onPress }: SessionCardProps) {
   const { t } = useTranslation();
   const { formatSets, formatWeight } = useFormatter();
+  const recordCount = useQuery(readSessionRecords, session.id).length;
+  const recordsLabel = t('records.count', { count: recordCount });
   const { day, durationSec, workingSetCount, volumeKg } = session;
   const exercises = listPerformedExercises(session);
   const hiddenExerciseCount = exercises.length - PREVIEW_EXERCISE_COUNT;
@@ -27,15 +32,18 @@ export function SessionCard({ session, onPress }: SessionCardProps) {
 
   return (
     <PressableCard
-      aria-label={[dayName, ...statistics].join(', ')}
+      aria-label={[dayName, ...statistics, ...(recordCount > 0 ? [recordsLabel] : [])].join(', ')}
       className="gap-2.5"
       onPress={onPress}
     >
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <Text variant="cardTitle" color={DAY_COLORS[day].text}>
-            {dayName}
-          </Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="cardTitle" color={DAY_COLORS[day].text}>
+              {dayName}
+            </Text>
+            {recordCount > 0 && <Badge icon={Trophy} label={recordsLabel} />}
+          </View>
           <Text variant="caption" color="muted">
             {statistics.join(' · ')}
           </Text>

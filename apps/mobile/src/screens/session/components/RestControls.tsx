@@ -1,14 +1,13 @@
-import { Button, SegmentedControl, Text, useIsNarrowScreen } from '@trisplit/ui';
+import { Button, Text, useIsNarrowScreen } from '@trisplit/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { adjustRest, changeRestMode, skipRest } from '@/application/rest/restOperations';
+import { RestModeControl } from '@/components/RestModeControl';
 import { RestCountdown, RestProgressBar } from '@/components/session/RestCountdown';
 import { findExerciseOfSet } from '@/domain/activeExercise';
-import { REST_MODES, type ActiveSession } from '@/domain/model';
-import { getRestDurationSec, REST_ADJUSTMENT_SEC, type RestTimer } from '@/domain/restTimer';
-import { useAppState } from '@/hooks/useAppState';
+import type { ActiveSession } from '@/domain/model';
+import { REST_ADJUSTMENT_SEC, type RestTimer } from '@/domain/restTimer';
 import { useOperation } from '@/hooks/useOperation';
-import { formatClock } from '@/i18n/formatText';
 
 const ADJUSTMENTS = [
   { nameKey: 'rest.shorten', label: `−${REST_ADJUSTMENT_SEC}`, deltaSec: -REST_ADJUSTMENT_SEC },
@@ -21,12 +20,7 @@ export function RestControls({ session, timer }: RestControlsProps) {
   const { t } = useTranslation();
   const runOperation = useOperation();
   const isNarrowScreen = useIsNarrowScreen();
-  const settings = useAppState((state) => state.settings);
   const restMode = findExerciseOfSet(session, timer.setEntryId)?.restMode ?? 'hypertrophy';
-  const modeOptions = REST_MODES.map((value) => ({
-    value,
-    label: `${t(`training.restMode.${value}`)} ${formatClock(getRestDurationSec(value, settings))}`,
-  }));
 
   return (
     <>
@@ -53,10 +47,8 @@ export function RestControls({ session, timer }: RestControlsProps) {
         <Button label={t('rest.skip')} size="medium" onPress={() => runOperation(skipRest)} />
       </View>
       <RestProgressBar timer={timer} />
-      <SegmentedControl
-        aria-label={t('rest.mode')}
+      <RestModeControl
         className="bg-surface-tertiary"
-        options={modeOptions}
         value={restMode}
         onChange={(mode) => runOperation(changeRestMode, mode)}
       />

@@ -1,9 +1,11 @@
 import { IconButton, MenuSheet, type MenuItem } from '@trisplit/ui';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flame from 'lucide-react-native/icons/flame';
 import ListMinus from 'lucide-react-native/icons/list-minus';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +14,7 @@ import {
   addExerciseForToday,
   removeExerciseForToday,
 } from '@/application/session/todayOnlyOperations';
+import { ExerciseNoteSheet } from '@/components/notes/ExerciseNoteSheet';
 import { SwapSheet } from '@/components/swap/SwapSheet';
 import type { SwapTarget } from '@/components/swap/SwapTarget';
 import { readProgramSlots } from '@/data/programSlots';
@@ -22,6 +25,7 @@ import { hasPendingSets } from '@/domain/setChips';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useExercisePicker } from '@/hooks/useExercisePicker';
 import { useOperation } from '@/hooks/useOperation';
+import { WarmupSheet } from './warmup/WarmupSheet';
 
 type SessionMenuProps = {
   session: ActiveSession;
@@ -34,7 +38,8 @@ export function SessionMenu({ session, expandedExercise, onDiscard }: SessionMen
   const { database } = useAppContext();
   const runOperation = useOperation();
   const pickExercise = useExercisePicker();
-  const [isOpen, setIsOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'warmup' | 'note' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
   const [swapTarget, setSwapTarget] = useState<SwapTarget | null>(null);
   const { day } = session;
 
@@ -57,6 +62,22 @@ export function SessionMenu({ session, expandedExercise, onDiscard }: SessionMen
         onPress: () => runOperation(addPendingSet, id),
       },
     ];
+    if (exercise.loadType === 'external') {
+      items.push({
+        icon: Flame,
+        title: t('guidance.warmup.title'),
+        caption: exercise.name,
+        onPress: () => setOpenSheet('warmup'),
+      });
+    }
+    if (exercise.note === '') {
+      items.push({
+        icon: StickyNote,
+        title: t('notes.add'),
+        caption: exercise.name,
+        onPress: () => setOpenSheet('note'),
+      });
+    }
     if (!isDetached(activeExercise)) {
       items.push({
         icon: ArrowLeftRight,
@@ -83,10 +104,10 @@ export function SessionMenu({ session, expandedExercise, onDiscard }: SessionMen
         icon={Ellipsis}
         variant="surface"
         aria-label={t('session.options')}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOpenSheet('menu')}
       />
       <MenuSheet
-        isOpen={isOpen}
+        isOpen={openSheet === 'menu'}
         title={t('session.options')}
         items={[
           ...(expandedExercise ? buildExerciseItems(expandedExercise) : []),
@@ -103,8 +124,22 @@ export function SessionMenu({ session, expandedExercise, onDiscard }: SessionMen
             onPress: onDiscard,
           },
         ]}
-        onClose={() => setIsOpen(false)}
+        onClose={closeSheet}
       />
+      {expandedExercise && (
+        <>
+          <WarmupSheet
+            activeExercise={expandedExercise}
+            isOpen={openSheet === 'warmup'}
+            onClose={closeSheet}
+          />
+          <ExerciseNoteSheet
+            exercise={expandedExercise.exercise}
+            isOpen={openSheet === 'note'}
+            onClose={closeSheet}
+          />
+        </>
+      )}
       <SwapSheet target={swapTarget} onClose={() => setSwapTarget(null)} />
     </>
   );

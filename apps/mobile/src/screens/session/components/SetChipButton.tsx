@@ -1,5 +1,6 @@
 import { FadeIn, Icon, LongPressable, Text } from '@trisplit/ui';
 import Check from 'lucide-react-native/icons/check';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LoadType } from '@/domain/model';
@@ -16,11 +17,18 @@ type SetChipButtonProps = {
   chip: SetChip;
   loadType: LoadType;
   isNext: boolean;
+  isRecord: boolean;
   onPress: () => void;
   onLongPress: () => void;
 };
 
-export function SetChipButton({ chip, loadType, isNext, ...handlers }: SetChipButtonProps) {
+export function SetChipButton({
+  chip,
+  loadType,
+  isNext,
+  isRecord,
+  ...handlers
+}: SetChipButtonProps) {
   const { t } = useTranslation();
   const { formatLoad, formatWeight } = useFormatter();
   const number = chip.setIndex + 1;
@@ -34,7 +42,7 @@ export function SetChipButton({ chip, loadType, isNext, ...handlers }: SetChipBu
 
   return (
     <LongPressable
-      aria-label={accessibleName}
+      aria-label={isRecord ? t('records.recordSet', { set: accessibleName }) : accessibleName}
       longPressLabel={t('session.chip.edit')}
       className="min-h-16 items-center justify-center rounded-chip bg-surface-tertiary py-2"
       {...handlers}
@@ -60,6 +68,14 @@ export function SetChipButton({ chip, loadType, isNext, ...handlers }: SetChipBu
             : t('training.setNumber', { number })}
         </Text>
       </View>
+      {isRecord && (
+        <FadeIn
+          offsetY={6}
+          className="absolute -top-1.5 -right-1 size-7 items-center justify-center rounded-full border-2 border-surface bg-accent"
+        >
+          <Icon icon={Trophy} size={13} color="accent-foreground" strokeWidth={2.5} />
+        </FadeIn>
+      )}
     </LongPressable>
   );
 }

@@ -48,6 +48,9 @@ export function SetChipGrid({ activeExercise }: SetChipGridProps) {
           <SetChipButton
             chip={chip}
             loadType={activeExercise.exercise.loadType}
+            isRecord={activeExercise.records.some(
+              ({ setEntryId }) => setEntryId === chip.entry?.id,
+            )}
             isNext={chip === nextChip}
             onPress={() => handlePress(chip)}
             onLongPress={() => setEditedChip(chip)}

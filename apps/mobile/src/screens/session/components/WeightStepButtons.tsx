@@ -9,6 +9,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useAppState } from '@/hooks/useAppState';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOperation } from '@/hooks/useOperation';
+import { useIsIncreaseSuggested } from '../useIsIncreaseSuggested';
 
 /** Returns the props of a button that changes the weight by `sign` × the increment. */
 function useWeightStep(activeExercise: ActiveExercise, sign: number) {
@@ -33,15 +34,25 @@ function useWeightStep(activeExercise: ActiveExercise, sign: number) {
 
 type ProgressButtonProps = { activeExercise: ActiveExercise; isCompact?: boolean };
 
-/** The main weight button: one increment more weight, or less assistance. */
+/** The main weight button: one increment more weight, or less assistance. Accented when suggested. */
 export function ProgressButton({ activeExercise, isCompact = false }: ProgressButtonProps) {
+  const { t } = useTranslation();
+  const isSuggested = useIsIncreaseSuggested(activeExercise);
   const { formatExactWeight, formatWeightChangeValue } = useFormatter();
   const sign = getProgressSign(activeExercise.exercise.loadType);
   const { buttonProps, incrementKg } = useWeightStep(activeExercise, sign);
   const contentProps = isCompact
     ? { icon: undefined, label: formatWeightChangeValue(sign * incrementKg), className: 'px-1.5' }
     : { label: formatExactWeight(incrementKg) };
-  return <Button variant="secondary" size="medium" {...buttonProps} {...contentProps} />;
+  return (
+    <Button
+      accessibilityHint={isSuggested ? t('guidance.increase.title') : undefined}
+      variant={isSuggested ? 'primary' : 'secondary'}
+      size="medium"
+      {...buttonProps}
+      {...contentProps}
+    />
+  );
 }
 
 type RegressButtonProps = { activeExercise: ActiveExercise };

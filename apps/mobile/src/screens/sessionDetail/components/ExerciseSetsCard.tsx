@@ -4,18 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ExerciseRow } from '@/components/exercise/ExerciseRow';
 import { listSetEntries } from '@/domain/finishedSession';
-import type { SessionExerciseDetail, SetEntry } from '@/domain/model';
+import type { SessionExerciseDetail, SetEntry, SetRecord } from '@/domain/model';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { SetRow } from './SetRow';
 
 type ExerciseSetsCardProps = {
   detail: SessionExerciseDetail;
+  sessionRecords: SetRecord[];
   onEditSet: (entry: SetEntry) => void;
   onAddSet: () => void;
 };
 
-export function ExerciseSetsCard({ detail, onEditSet, onAddSet }: ExerciseSetsCardProps) {
+export function ExerciseSetsCard({
+  detail,
+  sessionRecords,
+  onEditSet,
+  onAddSet,
+}: ExerciseSetsCardProps) {
   const { t } = useTranslation();
   const { formatWeight } = useFormatter();
   const navigation = useRootNavigation();
@@ -56,7 +62,13 @@ export function ExerciseSetsCard({ detail, onEditSet, onAddSet }: ExerciseSetsCa
         )}
       </View>
       {listSetEntries(detail).map((entry) => (
-        <SetRow key={entry.id} exercise={exercise} entry={entry} onPress={() => onEditSet(entry)} />
+        <SetRow
+          key={entry.id}
+          exercise={exercise}
+          entry={entry}
+          records={sessionRecords.filter(({ setEntryId }) => setEntryId === entry.id)}
+          onPress={() => onEditSet(entry)}
+        />
       ))}
     </ListCard>
   );

@@ -2,10 +2,12 @@ import { Button, Section } from '@trisplit/ui';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { readSessionRecords } from '@/data/sessionDetails';
 import { listPerformedExercises } from '@/domain/finishedSession';
 import type { SessionDetail } from '@/domain/model';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useExercisePicker } from '@/hooks/useExercisePicker';
+import { useQuery } from '@/hooks/useQuery';
 import { createNewSetDraft, createStoredSetDraft, type SetDraft } from '../setDraft';
 import { ExerciseSetsCard } from './ExerciseSetsCard';
 import { HistorySetSheet } from './HistorySetSheet';
@@ -17,6 +19,7 @@ export function ExercisesSection({ session, onRemoveOnlySet }: ExercisesSectionP
   const { database } = useAppContext();
   const pickExercise = useExercisePicker();
   const [draft, setDraft] = useState<SetDraft | null>(null);
+  const records = useQuery(readSessionRecords, session.id);
   const performedExercises = listPerformedExercises(session);
 
   function openNewSet(exerciseId: string) {
@@ -38,6 +41,7 @@ export function ExercisesSection({ session, onRemoveOnlySet }: ExercisesSectionP
         <ExerciseSetsCard
           key={detail.id}
           detail={detail}
+          sessionRecords={records}
           onEditSet={(entry) => setDraft(createStoredSetDraft(detail, entry))}
           onAddSet={() => openNewSet(detail.exerciseId)}
         />

@@ -2,15 +2,19 @@ import { FadeIn, Icon, InverseCard, Separator, Text } from '@trisplit/ui';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { SessionStatistics } from '@/components/session/SessionStatistics';
+import { findPreviousSession } from '@/data/sessions';
 import type { Session } from '@/domain/model';
+import { calculateVolumeChangePercent } from '@/domain/totals';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useQuery } from '@/hooks/useQuery';
 
 type SummaryCardProps = { session: Session };
 
 export function SummaryCard({ session }: SummaryCardProps) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
-  const { day, localDate, startedAt, finishedAt } = session;
+  const previousVolumeKg = useQuery(findPreviousSession, session.id)?.volumeKg ?? 0;
+  const { day, localDate, startedAt, finishedAt, volumeKg } = session;
   return (
     <InverseCard>
       <FadeIn
@@ -26,7 +30,10 @@ export function SummaryCard({ session }: SummaryCardProps) {
         {`${formatDate(localDate, 'long')} · ${formatTime(startedAt)}–${formatTime(finishedAt ?? startedAt)}`}
       </Text>
       <Separator className="my-4" />
-      <SessionStatistics session={session} />
+      <SessionStatistics
+        session={session}
+        volumeChangePercent={calculateVolumeChangePercent(volumeKg, previousVolumeKg)}
+      />
     </InverseCard>
   );
 }

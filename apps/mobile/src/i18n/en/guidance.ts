@@ -1,0 +1,37 @@
+export const guidance = {
+  increase: {
+    title: 'Ready for more',
+    assistedTitle: 'Ready for less assistance',
+    reason: '{{reps}} in every set',
+    lastTimeReason: '{{reps}} in every set last time',
+    undo: 'Undo the change to {{exercise}}',
+    applied: 'Next time: {{load}}',
+  },
+  deload: {
+    title: 'Time to deload?',
+    reason: 'Under {{reps}} for {{count}} workouts',
+    apply: 'Deload to {{load}}',
+    dismiss: 'Dismiss deload',
+  },
+  plates: {
+    perSide: 'Per side: {{plates}}',
+    nearestWeight: 'Nearest: {{weight}}',
+    noPlates: 'no plates',
+    openHint: 'Shows the loaded bar and warm-up sets',
+    total: 'Per side · {{weight}} with the {{bar}} bar',
+    nearest: 'Your plates can’t make {{weight}}. This is the nearest.',
+    useNearest: 'Use {{weight}}',
+    drawing: 'Loaded bar, {{plates}} on each side',
+  },
+  warmup: {
+    title: 'Warm-up',
+    caption: 'Working weight {{weight}}',
+    set: 'Warm-up {{number}}, {{weight}}, {{reps}}',
+    emptyBar: 'Empty bar',
+    hint: 'Warm-ups start no timer and don’t count toward volume or records.',
+    unsetTitle: 'Set a weight first',
+    unsetMessage: 'Warm-up sets build up to your working weight.',
+    lightTitle: 'Nothing lighter to load',
+    lightMessage: 'Do a few easy reps, then go straight to your first set.',
+  },
+} as const;
