@@ -7,6 +7,7 @@ import { BACKUP_SCENARIOS } from './backupScenarios';
 import { CHARTS_SCENARIOS } from './chartsScenarios';
 import { CSV_SCENARIOS } from './csvScenarios';
 import { EXERCISE_DETAIL_SCENARIOS } from './exerciseDetailScenarios';
+import { GUIDANCE_SCENARIOS } from './guidanceScenarios';
 import { JOURNAL_SCENARIOS } from './journalScenarios';
 import { PROGRAM_SCENARIOS } from './programScenarios';
 import { SETTINGS_SCENARIOS } from './settingsScenarios';
@@ -22,6 +23,7 @@ const SCENARIOS: Scenarios = {
   ...CHARTS_SCENARIOS,
   ...CSV_SCENARIOS,
   ...EXERCISE_DETAIL_SCENARIOS,
+  ...GUIDANCE_SCENARIOS,
   ...JOURNAL_SCENARIOS,
   ...PROGRAM_SCENARIOS,
   ...SETTINGS_SCENARIOS,

@@ -2,6 +2,7 @@ export { BACKUP_SCENES } from './backup';
 export { CHARTS_SCENES } from './charts';
 export { CSV_SCENES } from './csv';
 export { EXERCISE_DETAIL_SCENES } from './exerciseDetail';
+export { GUIDANCE_SCENES } from './guidance';
 export { HOME_SCENES } from './home';
 export { JOURNAL_SCENES } from './journal';
 export { LAUNCH_SCENES } from './launch';
