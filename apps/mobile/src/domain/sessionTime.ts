@@ -9,6 +9,11 @@ export function calculateDurationSec(startedAt: Date, finishedAt: Date): number 
   return clamp(moment(finishedAt).diff(startedAt, 'seconds'), DURATION_SEC_RANGE);
 }
 
+/** Returns `now` or, when the clock has moved back, a time that sorts after `lastSetAt`. */
+export function calculateCompletionTime(lastSetAt: Date | null | undefined, now: Date): Date {
+  return lastSetAt && lastSetAt > now ? new Date(lastSetAt.getTime() + 1) : now;
+}
+
 /** Returns whether the first set is so late that the session starts at `firstSetAt` instead. */
 export function isFirstSetLate(startedAt: Date, firstSetAt: Date): boolean {
   return moment(firstSetAt).diff(startedAt, 'minutes', true) > MAX_FIRST_SET_DELAY_MIN;

@@ -11,7 +11,7 @@ import {
 import { createTestContext } from '@test/createTestContext';
 import { moveClock } from '@test/testTime';
 import { findSessionDetail } from '@/data/sessionDetails';
-import { countSetChips } from '@/domain/setChips';
+import { countSetChips, findLastLoggedSet } from '@/domain/setChips';
 import { convertFromKg, convertToKg } from '@/domain/weight';
 import { changeSettings } from '../changeSettings';
 import { createAppContext } from '../createAppContext';
@@ -235,4 +235,14 @@ describe('weights', () => {
 
     expect(getActiveExercise(context).weightKg).toBe(50);
   });
+});
+
+it('treats a set that is logged after the clock moved back as the last one', async () => {
+  const { context } = await startPush();
+  logNextSet(context);
+  moveClock(-3600);
+
+  logNextSet(context);
+
+  expect(findLastLoggedSet(getActiveSession(context)).setIndex).toBe(1);
 });

@@ -5,8 +5,8 @@ import { deleteSetEntry, insertSetEntry, updateSetEntry } from '@/data/setEntrie
 import { getLocalDate } from '@/domain/localDate';
 import type { SetEntry, SetValues } from '@/domain/model';
 import { getRestDurationSec, NO_REST } from '@/domain/restTimer';
-import { isFirstSetLate } from '@/domain/sessionTime';
-import { buildSetChips, countSetChips } from '@/domain/setChips';
+import { calculateCompletionTime, isFirstSetLate } from '@/domain/sessionTime';
+import { buildSetChips, countSetChips, findLastLoggedSet } from '@/domain/setChips';
 import { isWeightUnset } from '@/domain/weight';
 import type { AppContext } from '../AppContext';
 import { editActiveExercise } from './editActiveSession';
@@ -45,7 +45,7 @@ export function logSetEntry(
       targetReps: chip.reps,
       reps,
       weightKg,
-      completedAt: now,
+      completedAt: calculateCompletionTime(findLastLoggedSet(session)?.completedAt, now),
     });
     if (isWeightUnset(activeExercise.weightKg, activeExercise.exercise.loadType)) {
       updateSessionExercise(database, sessionExerciseId, { weightKg });
