@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { deleteCustomExercise } from '@/application/exercises/deleteCustomExercise';
 import { saveCustomExercise } from '@/application/exercises/saveCustomExercise';
+import { saveExerciseNote } from '@/application/exercises/saveExerciseNote';
 import { readExercises } from '@/data/exercises';
 import { createExerciseDraft, findNameError } from '@/domain/customExercise';
 import { CATEGORIES, EQUIPMENT_TYPES, LOAD_TYPES, MUSCLES } from '@/domain/model';
 import { createRecordArbitrary, textArbitrary } from './arbitraries';
-import { listCustomExercises } from './targets';
+import { listCustomExercises, listPickerIds } from './targets';
 
 const FORM_FIELDS = {
   name: textArbitrary,
@@ -38,6 +39,11 @@ export const EXERCISE_COMMANDS = {
         listCustomExercises(context).map((row) => ({ ...createExerciseDraft(row), ...fields })),
       ),
     run: (context, { target }) => saveCustomExercise(context, target),
+  },
+  saveExerciseNote: {
+    input: textArbitrary,
+    listTargets: (context) => listPickerIds(context),
+    run: (context, { target, input }) => saveExerciseNote(context, target, input),
   },
   deleteCustomExercise: {
     frequency: 2,

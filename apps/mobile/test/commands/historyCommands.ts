@@ -4,6 +4,7 @@ import {
   correctSessionDay,
   correctSessionDuration,
   deleteFinishedSession,
+  saveSessionNote,
 } from '@/application/history/sessionCorrections';
 import {
   addHistorySet,
@@ -13,7 +14,7 @@ import {
 import { isOnlySet, listPerformedExercises } from '@/domain/finishedSession';
 import { DURATION_SEC_RANGE } from '@/domain/limits';
 import { addDays, getLocalDate } from '@/domain/localDate';
-import { dayArbitrary, setValuesArbitrary } from './arbitraries';
+import { dayArbitrary, setValuesArbitrary, textArbitrary } from './arbitraries';
 import { correctModelSet, deleteModelSession, deleteModelSet, editModelSets } from './model';
 import { listFinishedSessions, listPickerIds, listSetTargets } from './targets';
 
@@ -63,6 +64,11 @@ export const HISTORY_COMMANDS = {
     input: dayArbitrary,
     listTargets: listFinishedSessions,
     run: (context, { target, input }) => correctSessionDay(context, target.id, input),
+  },
+  saveSessionNote: {
+    input: textArbitrary,
+    listTargets: listFinishedSessions,
+    run: (context, { target, input }) => saveSessionNote(context, target.id, input),
   },
   deleteFinishedSession: {
     listTargets: listFinishedSessions,

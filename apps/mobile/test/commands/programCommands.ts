@@ -8,6 +8,7 @@ import {
   resetDay,
   restoreSlot,
 } from '@/application/program/dayOperations';
+import { dismissDeload } from '@/application/program/dismissDeload';
 import { swapExercise } from '@/application/program/swapExercise';
 import { findProgramSlot } from '@/data/programSlots';
 import {
@@ -55,6 +56,7 @@ export const PROGRAM_COMMANDS = {
     },
     run: (context, { target }) => moveSlot(context, target.id, target.position),
   },
+  // A suggested increase is applied and undone with a change of `weightKg`.
   changeSlot: {
     frequency: 3,
     input: fc.oneof(
@@ -63,6 +65,10 @@ export const PROGRAM_COMMANDS = {
     ),
     listTargets: listSlots,
     run: (context, { target, input }) => changeSlot(context, target.id, input),
+  },
+  dismissDeload: {
+    listTargets: listSlots,
+    run: (context, { target }) => dismissDeload(context, target.id),
   },
   resetDay: { input: dayArbitrary, run: (context, { input }) => resetDay(context, input) },
   swapExercise: {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { logWarmupSet } from '@/application/session/logWarmupSet';
 import {
   addPendingSet,
   correctSetEntry,
@@ -12,6 +13,7 @@ import {
   stepWeight,
 } from '@/application/session/weightOperations';
 import { buildSetChips } from '@/domain/setChips';
+import { buildWarmupSets, mergeWarmupSets } from '@/domain/warmup';
 import {
   createRecordArbitrary,
   repsArbitrary,
@@ -21,9 +23,13 @@ import {
 import { correctModelSet, deleteModelSet, editModelSets } from './model';
 import { listActiveExercises, listActiveSessions, listSetTargets } from './targets';
 
-function listPendingChips(context) {
+function buildWarmupChips({ weightKg, warmupSets }) {
+  return mergeWarmupSets(buildWarmupSets(weightKg, { incrementKg: 2.5 }), warmupSets);
+}
+
+function listPendingChips(context, buildChips) {
   return listActiveExercises(context)
-    .flatMap((row) => buildSetChips(row).map((chip) => ({ row, chip })))
+    .flatMap((row) => buildChips(row).map((chip) => ({ row, chip })))
     .filter(({ chip }) => !chip.entry);
 }
 
@@ -37,13 +43,25 @@ export const SET_COMMANDS = {
     frequency: 16,
     // A tap passes no values, and logs those that the chip shows.
     input: fc.option(setValuesArbitrary, { nil: undefined, freq: 2 }),
-    listTargets: listPendingChips,
+    listTargets: (context) => listPendingChips(context, buildSetChips),
     run: (context, { target: { row, chip }, input }) =>
       logSetEntry(context, row.id, chip.setIndex, input),
     updateModel({ model }, { target: { row, chip }, input }) {
       const { reps, weightKg } = input ?? chip;
       const index = countSetsBefore(row.workingSets, chip.setIndex);
       editModelSets(model, row, (sets) => sets.splice(index, 0, { reps, weightKg }));
+    },
+  },
+  logWarmupSet: {
+    frequency: 4,
+    listTargets: (context) => listPendingChips(context, buildWarmupChips),
+    run: (context, { target: { row, chip } }) => logWarmupSet(context, row.id, chip),
+    updateModel({ model }, { target: { row, chip } }) {
+      const { reps, weightKg } = chip;
+      const index = countSetsBefore(row.warmupSets, chip.setIndex);
+      editModelSets(model, { ...row, isWarmup: true }, (sets) =>
+        sets.splice(index, 0, { reps, weightKg }),
+      );
     },
   },
   correctSetEntry: {
