@@ -1,5 +1,11 @@
 import type { Page } from 'playwright-core';
-import { advanceClock, fillField, pressButtons, pressControl } from '../../browser/actions';
+import {
+  advanceClock,
+  fillField,
+  getControl,
+  pressButtons,
+  pressControl,
+} from '../../browser/actions';
 import type { Scene, Scenes } from '../Scene';
 
 const START_PUSH = /^Start Push/;
@@ -74,6 +80,12 @@ export const GUIDANCE_SCENES: Scenes = {
     ...NOTE_STEPS,
     typeText('Note', 'Seat 4'),
     'Close',
+  ),
+  'guidance-note-detail': createScene(
+    'Rack pins at 14',
+    START_PUSH,
+    'Details of Overhead Press',
+    (page) => getControl(page, 'button', /^Edit note/).scrollIntoViewIfNeeded(),
   ),
   'guidance-record-chip': createScene(
     'Reps in set 1',

@@ -7,7 +7,7 @@ import { sessions } from './schema';
 /** Covers the two weeks that the week plan depends on, at three sessions a day. */
 const RECENT_SESSION_COUNT = 42;
 
-export type DayStatistics = { lastDate: LocalDate | null; averageDurationSec: number | null };
+type DayStatistics = { lastDate: LocalDate | null; averageDurationSec: number | null };
 
 /** Returns the last date and the mean known duration of the finished sessions of `day`. */
 export function readDayStatistics(database: Database, day: Day): DayStatistics {

@@ -17,7 +17,7 @@ import { matchCountedRows } from './sessionExercises';
 /** The number of preceding sessions that a value is compared with before the metric's index. */
 export const RECENT_ROW_LIMIT = 64;
 
-export type CurrentRecord = PersonalRecord & Pick<SessionExercise, 'sessionId' | 'localDate'>;
+type CurrentRecord = PersonalRecord & Pick<SessionExercise, 'sessionId' | 'localDate'>;
 
 const IS_COUNTED_ROW = matchCountedRows(sql.placeholder('exerciseId'));
 /** The unary plus stops SQLite from choosing the index by start time over the metric's index. */

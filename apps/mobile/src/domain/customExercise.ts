@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { getNameKey } from './exerciseName';
-import { NAME_LENGTH_RANGE } from './limits';
+import { countCharacters, NAME_LENGTH_RANGE } from './limits';
 import type { Exercise } from './model';
 
 /** The values of the custom exercise form. */
@@ -42,8 +42,7 @@ export function findNameError(
   storedExercises: Exercise[],
 ): NameError | undefined {
   const name = parseName(draft.name);
-  // SQLite's length constraint counts code points, not UTF-16 code units.
-  const characterCount = Array.from(name).length;
+  const characterCount = countCharacters(name);
   if (characterCount < NAME_LENGTH_RANGE.min) return { kind: 'blank' };
   if (characterCount > NAME_LENGTH_RANGE.max) return { kind: 'tooLong', characterCount };
 

@@ -20,3 +20,8 @@ export function clamp(value: number, { min, max }: Range): number {
 export function isInRange(value: number, { min, max }: Range): boolean {
   return value >= min && value <= max;
 }
+
+/** Counts code points, as SQLite's length constraints do, rather than UTF-16 code units. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}

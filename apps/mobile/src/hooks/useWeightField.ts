@@ -3,7 +3,7 @@ import { convertFromKg, convertRangeFromKg, convertToKg } from '@/domain/weight'
 import { useAppState } from './useAppState';
 import { useNumberField, type NumberFieldState } from './useNumberField';
 
-export type WeightFieldState = NumberFieldState & {
+type WeightFieldState = NumberFieldState & {
   /** Like `validateValue`, in kg. An unchanged field returns the initial weight exactly. */
   validateWeightKg: () => number | null;
 };

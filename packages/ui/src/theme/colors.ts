@@ -17,7 +17,7 @@ export const TEXT_COLOR_CLASSES = {
 
 export type TextColor = keyof typeof TEXT_COLOR_CLASSES;
 
-export type ColorToken =
+type ColorToken =
   | TextColor
   | 'background'
   | 'surface-secondary'

@@ -1,7 +1,7 @@
 import { Button, Sheet, TextField, useDialog } from '@trisplit/ui';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NOTE_LENGTH_RANGE } from '@/domain/limits';
+import { countCharacters, NOTE_LENGTH_RANGE } from '@/domain/limits';
 import { useFormatter } from '@/hooks/useFormatter';
 
 type NoteFormProps = {
@@ -16,7 +16,7 @@ function NoteForm({ initialNote, placeholder, onChange, onSave }: NoteFormProps)
   const { formatNumber } = useFormatter();
   const [text, setText] = useState(initialNote);
   const note = text.trim();
-  const characterCount = [...note].length;
+  const characterCount = countCharacters(note);
   const isTooLong = characterCount > NOTE_LENGTH_RANGE.max;
   const tooLongMessage = t('notes.tooLong', {
     max: formatNumber(NOTE_LENGTH_RANGE.max),

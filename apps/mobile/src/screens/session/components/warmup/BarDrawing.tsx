@@ -1,6 +1,6 @@
 import { FONT_FAMILIES, useThemeColor } from '@trisplit/ui';
 import { View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
+import Svg, { Defs, G, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 import { createIndices } from '@/domain/collections';
 import { useFormatter } from '@/hooks/useFormatter';
 import {
@@ -12,6 +12,7 @@ import {
 } from './barLayout';
 
 const CENTER_Y = DRAWING_HEIGHT / 2;
+const LABEL_BASELINE_Y = CENTER_Y + 5;
 const COLLAR_WIDTH = 14;
 const SHADING_ID = 'cylinder-shading';
 /** A row of crosses on the shaft. */
@@ -22,13 +23,12 @@ const KNURLING_PATH = createIndices(14)
 type CylinderProps = { x: number; width: number; height: number; rx: number; color: string };
 
 /** The side view of a cylinder on the bar's axis, lit from above. */
-function Cylinder({ color, ...bounds }: CylinderProps) {
-  const y = CENTER_Y - bounds.height / 2;
+function Cylinder({ x, color, ...shape }: CylinderProps) {
   return (
-    <>
-      <Rect {...bounds} y={y} fill={color} />
-      <Rect {...bounds} y={y} fill={`url(#${SHADING_ID})`} />
-    </>
+    <G transform={`translate(${x} ${CENTER_Y - shape.height / 2})`}>
+      <Rect {...shape} fill={color} />
+      <Rect {...shape} fill={`url(#${SHADING_ID})`} />
+    </G>
   );
 }
 
@@ -43,8 +43,7 @@ function Plate({ layout: { stack, x, width, height, fill, labelColor } }: PlateP
     <>
       <Cylinder x={x} width={width} height={height} rx={7} color={plateColor} />
       <Text
-        x={x + width / 2}
-        y={CENTER_Y + 5}
+        transform={`translate(${x + width / 2} ${LABEL_BASELINE_Y})`}
         textAnchor="middle"
         fontFamily={FONT_FAMILIES.bold}
         fontSize={label.length > 2 ? 12 : 15}
