@@ -1,5 +1,6 @@
 import { BackupError, InvalidFieldError } from '@/domain/backup/BackupError';
-import { BYTES_PER_MB, MAX_BACKUP_BYTE_COUNT } from '@/domain/backup/backupFile';
+import { MAX_BACKUP_BYTE_COUNT } from '@/domain/backup/backupFile';
+import { BYTES_PER_MB } from '@/domain/byteUnits';
 import { i18n } from './i18n';
 
 /** Returns the text that the user sees for a failed backup or restore. */

@@ -1,4 +1,4 @@
-import { BYTES_PER_MB } from '@/domain/backup/backupFile';
+import { BYTES_PER_MB } from '@/domain/byteUnits';
 import { CsvError, MAX_CSV_SIZE_MB } from '@/domain/csv/CsvError';
 import { parseCsvFile, type CsvFile } from '@/domain/csv/parseCsvFile';
 import type { PickedDocument } from '@/services/DocumentExchange';

@@ -1,6 +1,7 @@
 // The format is documented in docs/backup-format.md. The schemas must accept every row that the
-// database accepts: a stricter rule would make the data impossible to back up.
+// app can store: a stricter rule would make the data impossible to back up.
 import { z } from 'zod';
+import { BYTES_PER_MB } from '../byteUnits';
 import * as limits from '../limits';
 import * as model from '../model';
 import {
@@ -12,7 +13,6 @@ import {
 } from './fieldSchemas';
 
 export const BACKUP_SCHEMA_VERSION = 1;
-export const BYTES_PER_MB = 1024 * 1024;
 export const MAX_BACKUP_BYTE_COUNT = 100 * BYTES_PER_MB;
 /** The number of rows that are processed between two progress reports. */
 export const ROWS_PER_PAGE = 2000;

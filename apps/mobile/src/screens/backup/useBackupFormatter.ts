@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { BYTES_PER_MB } from '@/domain/backup/backupFile';
+import { BYTES_PER_KB, BYTES_PER_MB } from '@/domain/byteUnits';
 import { getLocalDate } from '@/domain/localDate';
 import { useAppState } from '@/hooks/useAppState';
 import { useFormatter } from '@/hooks/useFormatter';
-
-const BYTES_PER_KB = 1024;
 
 export function useBackupFormatter() {
   const { t } = useTranslation();
