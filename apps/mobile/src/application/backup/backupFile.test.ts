@@ -104,6 +104,17 @@ describe('reading a backup', () => {
     });
   });
 
+  it.each(['sessionId', 'exerciseId'])(
+    'rejects a set whose %s differs from that of its session exercise',
+    async (fieldName) => {
+      const text = editFixture(({ sets }) => (sets[0][fieldName] = sets.at(-1)[fieldName]));
+
+      await expect(readBackupText(text)).rejects.toMatchObject({
+        fieldPath: 'sets[0].sessionExerciseId',
+      });
+    },
+  );
+
   it.each(['photos', 'sourceFiles', 'sessions'])(
     'rejects a duplicate primary key in %s',
     async (tableName) => {

@@ -1,13 +1,24 @@
 import { InvalidFieldError } from './BackupError';
 import type { BackupRows, BackupTableName } from './backupFile';
 
-/** The key constraints of one row. They repeat those of the database. */
+/** With `uniqueKey`, the referenced row must have that key too. A null `key` references nothing. */
+type Reference = [
+  fieldName: string,
+  tableName: BackupTableName,
+  key: string | null,
+  uniqueKey?: string,
+];
+
+/** The key constraints of one row. */
 type RowKeys = {
   primaryKey: string;
   /** A second key that must be unique in the table, unless it is null. */
   uniqueKey?: string | null;
-  references?: [fieldName: string, tableName: BackupTableName, key: string | null][];
+  references?: Reference[];
 };
+
+const getSessionExerciseKey = (row: { sessionId: string; exerciseId: string }) =>
+  `${row.sessionId} ${row.exerciseId}`;
 
 const KEY_GETTERS: { [Name in BackupTableName]: (row: BackupRows[Name]) => RowKeys } = {
   settings: () => ({ primaryKey: 'settings' }),
@@ -37,7 +48,7 @@ const KEY_GETTERS: { [Name in BackupTableName]: (row: BackupRows[Name]) => RowKe
   }),
   sessionExercises: (sessionExercise) => ({
     primaryKey: sessionExercise.id,
-    uniqueKey: `${sessionExercise.sessionId} ${sessionExercise.exerciseId}`,
+    uniqueKey: getSessionExerciseKey(sessionExercise),
     references: [
       ['sessionId', 'sessions', sessionExercise.sessionId],
       ['exerciseId', 'exercises', sessionExercise.exerciseId],
@@ -49,13 +60,14 @@ const KEY_GETTERS: { [Name in BackupTableName]: (row: BackupRows[Name]) => RowKe
     uniqueKey: `${set.isWarmup ? 'warmup' : 'working'} ${set.setIndex} ${set.sessionExerciseId}`,
     references: [
       ['sessionId', 'sessions', set.sessionId],
-      ['sessionExerciseId', 'sessionExercises', set.sessionExerciseId],
       ['exerciseId', 'exercises', set.exerciseId],
+      ['sessionExerciseId', 'sessionExercises', set.sessionExerciseId, getSessionExerciseKey(set)],
     ],
   }),
 };
 
-type KeysByTable = Partial<Record<BackupTableName, Set<string>>>;
+/** Per table, the row index of each key. */
+type KeysByTable = Partial<Record<BackupTableName, Map<string, number>>>;
 
 /**
  * Returns a function that throws `InvalidFieldError` for a duplicate key or a dangling reference.
@@ -65,6 +77,13 @@ export function createKeyValidator() {
   const primaryKeys: KeysByTable = {};
   const uniqueKeys: KeysByTable = {};
 
+  function isResolved([, tableName, key, uniqueKey]: Reference): boolean {
+    if (key === null) return true;
+    const rowIndex = primaryKeys[tableName]?.get(key);
+    if (rowIndex === undefined) return false;
+    return uniqueKey === undefined || uniqueKeys[tableName]?.get(uniqueKey) === rowIndex;
+  }
+
   return function validateKeys<Name extends BackupTableName>(
     tableName: Name,
     row: BackupRows[Name],
@@ -73,19 +92,20 @@ export function createKeyValidator() {
     const rowIndex = primaryKeys[tableName]?.size ?? 0;
 
     function addKey(keysByTable: KeysByTable, key: string) {
-      const keys = (keysByTable[tableName] ??= new Set());
+      const keys = (keysByTable[tableName] ??= new Map<string, number>());
       if (keys.has(key))
         throw new InvalidFieldError(`${tableName}[${rowIndex}]`, `Duplicate key "${key}"`);
-      keys.add(key);
+      keys.set(key, rowIndex);
     }
 
     addKey(primaryKeys, primaryKey);
     if (uniqueKey !== null) addKey(uniqueKeys, uniqueKey);
-    for (const [fieldName, referencedTableName, key] of references) {
-      if (key === null || primaryKeys[referencedTableName]?.has(key)) continue;
+    for (const reference of references) {
+      if (isResolved(reference)) continue;
+      const [fieldName, referencedTableName, key] = reference;
       throw new InvalidFieldError(
         `${tableName}[${rowIndex}].${fieldName}`,
-        `Table ${referencedTableName} has no row with key "${key}"`,
+        `Table ${referencedTableName} has no matching row with key "${key}"`,
       );
     }
   };
