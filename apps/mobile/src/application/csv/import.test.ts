@@ -147,6 +147,7 @@ describe('a second import', () => {
 
 describe('undo', () => {
   const CUSTOM_ROW = { exercise: 'Zercher Squat' };
+  const LATER_CUSTOM_ROW = { ...CUSTOM_ROW, date: '2026-12-28 10:00:00' };
 
   it('deletes only the sessions and exercises of the import', async () => {
     addFinishedSession(context);
@@ -166,13 +167,22 @@ describe('undo', () => {
     expect(readCustomExercises()).toHaveLength(1);
   });
 
-  it('deletes an exercise of two imports with the last of them', async () => {
+  it('keeps a created exercise that a later import uses', async () => {
     const firstId = await importRows([CUSTOM_ROW]);
-    const secondId = await importRows([{ ...CUSTOM_ROW, date: '2026-12-28 10:00:00' }]);
+    await importRows([LATER_CUSTOM_ROW]);
 
     undoImport(context, firstId);
+
     expect(readCustomExercises()).toHaveLength(1);
+  });
+
+  it('deletes an exercise of two imports with the last of them', async () => {
+    const firstId = await importRows([CUSTOM_ROW]);
+    const secondId = await importRows([LATER_CUSTOM_ROW]);
+    undoImport(context, firstId);
+
     undoImport(context, secondId);
+
     expect(readCustomExercises()).toHaveLength(0);
   });
 });

@@ -27,32 +27,47 @@ function addSessions(context, count) {
 }
 
 describe('a backup file', () => {
-  it('counts as the last backup only after the user confirms that it is saved', async () => {
+  it('is passed to the share sheet', async () => {
     const { services } = await renderApp();
     await openBackupScreen();
 
     await pressButton(/^Save to a file/);
-    await pressButton('Not yet');
-    expect(screen.getByText('Never')).toBeOnTheScreen();
 
-    await pressButton(/^Save to a file/);
-    await pressButton('Yes, it’s saved');
-    expect(screen.getByText('Today')).toBeOnTheScreen();
-    expect(services.documentExchange.sharedDocuments).toHaveLength(2);
+    expect(services.documentExchange.sharedDocuments).toMatchObject([
+      { name: 'ppl-backup-20270122T170000Z.json', mimeType: 'application/json' },
+    ]);
   });
 
-  it('is compared with the phone, and a workout in progress is named, before a restore', async () => {
-    const app = await renderApp((context) => {
-      addSessions(context, 2);
-      startSession(context, 'pull');
-    });
-    await pressButton('Minimize workout');
+  it.each([
+    ['Not yet', 'Never'],
+    ['Yes, it’s saved', 'Today'],
+  ])('after the answer "%s" shows the last backup as "%s"', async (answer, expectedText) => {
+    await renderApp();
+    await openBackupScreen();
+
+    await pressButton(/^Save to a file/);
+    await pressButton(answer);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('is compared with the phone before a restore', async () => {
+    const app = await renderApp((context) => addSessions(context, 2));
     await openBackupScreen();
 
     await pickFile(app, await buildBackupText());
 
     expect(screen.getByLabelText('On this phone, 2 workouts, Last: yesterday')).toBeOnTheScreen();
     expect(screen.getByLabelText('Backup, 1 workout, Today, 18:00')).toBeOnTheScreen();
+  });
+
+  it('warns that its restore removes the active session', async () => {
+    const app = await renderApp((context) => startSession(context, 'pull'));
+    await pressButton('Minimize workout');
+    await openBackupScreen();
+
+    await pickFile(app, await buildBackupText());
+
     expect(screen.getByText('Your Pull workout in progress will be removed')).toBeOnTheScreen();
   });
 
@@ -166,13 +181,16 @@ describe('Drive', () => {
 });
 
 describe('the reminder on Home', () => {
-  it('is absent after 11 workouts without a backup', async () => {
-    await renderApp((context) => addSessions(context, 11));
+  it.each([
+    [11, 0],
+    [12, 1],
+  ])('after %i sessions without a backup has the count %i', async (sessionCount, expectedCount) => {
+    await renderApp((context) => addSessions(context, sessionCount));
 
-    expect(screen.queryByText('Time for a backup')).toBeNull();
+    expect(screen.queryAllByText('Time for a backup')).toHaveLength(expectedCount);
   });
 
-  it('appears after 12, and stays dismissed after a restart', async () => {
+  it('stays dismissed after a restart', async () => {
     const { restartApp } = await renderApp((context) => addSessions(context, 12));
 
     await pressButton('Dismiss backup reminder');

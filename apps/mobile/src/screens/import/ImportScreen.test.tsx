@@ -10,6 +10,7 @@ import { findSessionDetail } from '@/data/sessionDetails';
 import { convertToKg } from '@/domain/weight';
 
 const ONE_SET = buildStrongCsv([{}]);
+const AMBIGUOUS_DATE = buildStrongCsv([{ date: '01/02/2026 18:00' }]);
 const TIED_WORKOUT = buildStrongCsv([{ title: 'Upper' }, { title: 'Upper', exercise: 'Pull Up' }]);
 
 async function openSettings(prepareData?: (context: TestContext) => unknown) {
@@ -46,9 +47,14 @@ it('sets the program weights in the answered unit', async () => {
   expect(readProgramSlots(database, 'push')[0]!.weightKg).toBe(convertToKg(62.5, 'lb'));
 });
 
-it('offers no import until an ambiguous date order is answered', async () => {
-  const { database } = await openPreview(buildStrongCsv([{ date: '01/02/2026 18:00' }]));
+it('offers no import while the date order is ambiguous', async () => {
+  await openPreview(AMBIGUOUS_DATE);
+
   expect(screen.queryByRole('button', { name: 'Import 1 workout' })).toBeNull();
+});
+
+it('stores dates in the answered order', async () => {
+  const { database } = await openPreview(AMBIGUOUS_DATE);
 
   await pressControl('radio', /Month first/);
   await pressButton('Import 1 workout');
