@@ -1,6 +1,7 @@
 import { parseNumber } from './cellValues';
 import { isBlankRow, type CsvHeader } from './findHeader';
 import type { CsvRecord } from './parseRecords';
+import { parseWeight } from './readWeight';
 
 /** Joins the cell at `index` and the `extraCount` cells after it with the commas that split them. */
 function joinCells(cells: string[], index: number, extraCount: number): string[] {
@@ -20,7 +21,7 @@ function repairFitNotesName(
   const { exercise = 0, reps = 0, weight, weightKg, weightLb } = columnIndices;
   const shiftCount = cells
     .slice(weight ?? weightKg ?? weightLb)
-    .findIndex((cell) => cell.trim() === '' || /^\s*-?\d/.test(cell));
+    .findIndex((cell) => parseWeight(cell.trim(), '', delimiter) !== undefined);
   if (shiftCount <= 0) return cells;
   // A spreadsheet pads all rows to one length, and then only the shifted reps confirm the shift.
   const isConfirmed =

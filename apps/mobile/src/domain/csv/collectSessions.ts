@@ -86,7 +86,7 @@ export function collectSessions(
 
   /** Returns why `row` adds no set, or undefined when it adds one. */
   function addRow(row: CsvRow): SkipReason | undefined {
-    const { session: cells, exercise, set, setTag } = row;
+    const { session: cells, exercise, set } = row;
     const start = file.dates.get(cells.start)?.[dateOrder];
     if (!start) return set === 'noReps' ? set : 'invalidDate';
 
@@ -98,7 +98,7 @@ export function collectSessions(
 
     const weightKg = convertToKg(set.weight, set.unit ?? unit);
     if (!isInRange(weightKg, WEIGHT_KG_RANGE)) return 'weightOutOfRange';
-    group.sets.push({ exercise, reps: set.reps, weightKg, isWarmup: file.warmupTags.has(setTag) });
+    group.sets.push({ exercise, reps: set.reps, weightKg, isWarmup: file.warmupRows.has(row) });
     return undefined;
   }
 

@@ -41,6 +41,15 @@ export type CsvRow = {
 };
 
 const CONTROL_OR_SPACE = /[\p{Cc}\s]+/gu;
+const EQUIPMENT_SUFFIX = / \([^()]{1,30}\)$/;
+
+/** A truncated name keeps its suffix, so that two kinds of equipment stay two exercises. */
+function normalizeName(text: string): string {
+  const name = text.normalize('NFC').replace(CONTROL_OR_SPACE, ' ').trim();
+  const suffix = EQUIPMENT_SUFFIX.exec(name)?.[0] ?? '';
+  const baseName = name.replace(EQUIPMENT_SUFFIX, '');
+  return truncateText(baseName, NAME_LENGTH_RANGE.max - suffix.length) + suffix;
+}
 
 function readSet(getCell: CellGetter, { source, delimiter }: CsvHeader): CsvRow['set'] {
   const repsText = getCell('reps');
@@ -61,15 +70,12 @@ export function createRowReader(header: CsvHeader): (record: CsvRecord) => CsvRo
   const getKey = memoizeByText(getNameKey);
   const parseOrigin = memoizeByText((text) => parseEnum(text, EXERCISE_ORIGINS) ?? null);
   const unescapeText = (text: string) => (source === 'trisplit' ? unescapeFormula(text) : text);
-  const normalizeName = memoizeByText((text) => {
-    const name = unescapeText(text).normalize('NFC').replace(CONTROL_OR_SPACE, ' ').trim();
-    return truncateText(name, NAME_LENGTH_RANGE.max);
-  });
+  const readName = memoizeByText((text) => normalizeName(unescapeText(text)));
   const normalizeNote = (text: string) =>
     source === 'trisplit' ? unescapeFormula(text) : text.replaceAll('\\n', '\n').trim();
 
   function readExercise(getCell: CellGetter): CsvExercise {
-    const name = normalizeName(getCell('exercise'));
+    const name = readName(getCell('exercise'));
     const origin = parseOrigin(getCell('origin'));
     const key = `${origin ?? ''}:${getKey(name)}`;
     const exercise = exercisesByKey.get(key) ?? { key, origin, ...describeExercise(name, getCell) };

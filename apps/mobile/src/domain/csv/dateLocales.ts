@@ -40,6 +40,8 @@ moment.locale('en');
 const LOCALES = moment.locales();
 const MONTH_INDICES = createIndices(12);
 const MIN_PREFIX_LENGTH = 3;
+/** Abbreviations that moment lacks and that are not a prefix of their month's name. */
+const MONTH_NAMES_BY_ABBREVIATION = new Map([['mrz', 'märz']]);
 
 /** Returns, per month, the keys of its short and long names, standalone and as inflected in a date. */
 const getMonthKeys = memoizeByText((locale) => {
@@ -57,7 +59,7 @@ const getMonthKeys = memoizeByText((locale) => {
 
 /** Returns the index of the only month of `locale` that `word` names or abbreviates. */
 function findMonthIndex(word: string, locale: string): number | undefined {
-  const wordKey = getNameKey(word);
+  const wordKey = getNameKey(MONTH_NAMES_BY_ABBREVIATION.get(word) ?? word);
   const isMatch = (key: string) =>
     key === wordKey || (wordKey.length >= MIN_PREFIX_LENGTH && key.startsWith(wordKey));
   const monthIndices = MONTH_INDICES.filter((index) => getMonthKeys(locale)[index]?.some(isMatch));

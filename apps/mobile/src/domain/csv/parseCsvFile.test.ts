@@ -52,6 +52,7 @@ describe('layouts', () => {
 
   it.each([
     ['as exported', `${FITNOTES_HEADER}\n2026-12-25,Row, Wide Grip,Back,40,9,,,`],
+    ['before the category 5x5', `${FITNOTES_HEADER}\n2026-12-25,Row, Wide Grip,5x5,40,9,,,`],
     [
       'as padded by a spreadsheet',
       `${FITNOTES_HEADER.replaceAll(',', ';')};\n2026-12-25;Row; Wide Grip;Back;40;9;;;`,
@@ -66,8 +67,8 @@ describe('layouts', () => {
 describe('unusable files', () => {
   it.each([
     ['', { code: 'empty' }],
-    ['PK\u0003\u0004', { code: 'notText' }],
-    ['Date,Dur\ufffde', { code: 'notUtf8' }],
+    ['PK\u0003\u0004\ufffd', { code: 'missingColumns' }],
+    [buildStrongCsv([{ exercise: 'D\ufffdvelopp\ufffd' }]), { code: 'notUtf8' }],
     [buildStrongCsv([]), { code: 'noRows' }],
     [
       'Name,Amount\nRent,900',
@@ -125,10 +126,37 @@ describe('rows', () => {
       ['A', 'A', '1'],
       [true, true, false],
     ],
+    [
+      ['É', 'É', '1', 'É'],
+      [true, true, false, false],
+    ],
+    [
+      ['A', '1', '2', 'A', '1'],
+      [true, false, false, true, false],
+    ],
   ])('reads the set orders %j as warm-ups %j', async (setOrders, expected) => {
     const { sets } = await parseText(buildStrongCsv(setOrders.map((setOrder) => ({ setOrder }))));
 
     expect(sets.map((set) => set.isWarmup)).toEqual(expected);
+  });
+
+  it('reads a light leading set as a warm-up although its tag mostly marks failure', async () => {
+    const { sets } = await parseText(
+      buildStrongCsv([
+        { setOrder: 'É', weight: '20' },
+        { setOrder: '1' },
+        { setOrder: 'É' },
+        { setOrder: 'É' },
+      ]),
+    );
+
+    expect(sets.map((set) => set.isWarmup)).toEqual([true, false, false, false]);
+  });
+
+  it('keeps the equipment of a truncated exercise name', async () => {
+    const { sets } = await parseText(buildStrongCsv([{ exercise: `${'x'.repeat(90)} (Cable)` }]));
+
+    expect(sets[0]!.exercise.name).toBe(`${'x'.repeat(71)}… (Cable)`);
   });
 });
 

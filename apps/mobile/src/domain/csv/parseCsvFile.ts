@@ -4,15 +4,11 @@ import { convertToKg } from '../weight';
 import { createRowReader, type CsvRow } from './createRowReader';
 import { CsvError } from './CsvError';
 import type { ImportSource } from './csvFormats';
+import { detectDateOrder, type DateOrderDetection } from './detectDateOrder';
 import { findHeader, isBlankRow } from './findHeader';
-import {
-  detectDateOrder,
-  parseDates,
-  type DateOrderDetection,
-  type DateReadings,
-} from './parseDates';
+import { findWarmupRows } from './findWarmupRows';
+import { parseDates, type DateReadings } from './parseDates';
 import { parseRecords, type CsvRecord, type ProgressListener } from './parseRecords';
-import { findWarmupTags } from './warmupTags';
 
 export type UnitlessSet = { exerciseName: string; weight: number };
 
@@ -23,21 +19,13 @@ export type CsvFile = DateOrderDetection & {
   malformedRowNumbers: number[];
   /** The readings of every start and end cell. */
   dates: Map<string, DateReadings>;
-  warmupTags: Set<string>;
+  warmupRows: Set<CsvRow>;
   /** Null when the file states the unit of every weight. */
   heaviestUnitlessSet: UnitlessSet | null;
 };
 
-const ZIP_SIGNATURE = 'PK\u0003\u0004';
 /** What a UTF-8 decoder returns for a byte of another encoding. */
 const REPLACEMENT_CHARACTER = '\ufffd';
-
-function validateText(text: string): void {
-  if (text.trim() === '') throw new CsvError({ code: 'empty' });
-  if (text.startsWith(ZIP_SIGNATURE)) throw new CsvError({ code: 'notText' });
-  const firstLine = text.split(/[\r\n]/, 1)[0] ?? '';
-  if (firstLine.includes(REPLACEMENT_CHARACTER)) throw new CsvError({ code: 'notUtf8' });
-}
 
 function findHeaviestUnitlessSet(rows: CsvRow[]): UnitlessSet | null {
   const unitlessSets = rows.flatMap(({ exercise, set }) =>
@@ -55,7 +43,7 @@ export async function parseCsvFile(
   fileText: string,
   onProgress: ProgressListener,
 ): Promise<CsvFile> {
-  validateText(fileText);
+  if (fileText.trim() === '') throw new CsvError({ code: 'empty' });
   const text = fileText.replace(/\r\n?/g, '\n');
   const header = findHeader(text);
   const readRow = createRowReader(header);
@@ -86,7 +74,7 @@ export async function parseCsvFile(
     rows,
     malformedRowNumbers,
     dates,
-    warmupTags: findWarmupTags(rows),
+    warmupRows: findWarmupRows(rows),
     heaviestUnitlessSet: findHeaviestUnitlessSet(rows),
   };
 }

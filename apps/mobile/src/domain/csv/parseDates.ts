@@ -1,8 +1,9 @@
 import moment from 'moment';
+import { isInRange, type Range } from '../limits';
 import type { LocalDate } from '../model';
 import { convertDigits, resolveMonthNames } from './dateLocales';
 
-export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export type ParsedDate = {
@@ -17,14 +18,14 @@ export type DateReadings = Record<DateOrder, ParsedDate | undefined>;
 type DateTokens = { dateTokens: string[]; time: string; timeFormat: string };
 
 const MAX_DATE_LENGTH = 60;
-const MIN_YEAR = 1970;
+const YEAR_RANGE: Range = { min: 1970, max: 2999 };
 /** Noon stays on its date after a change of time zone. */
 const DEFAULT_TIME = { time: '12:00:00', timeFormat: 'H:mm:ss' };
 const SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
 const SERIAL_NUMBER_EPOCH = '1899-12-30';
 const SECONDS_PER_DAY = 86_400;
 const TIME_SUFFIX =
-  /[\st,](午前|午後|上午|下午|오전|오후)?\s?(\d{1,2})[:.h](\d\d)(?:[:.](\d\d)(?:[.,]\d+)?)?\s?(?:([ap])\.?\s?m\.?)?$/;
+  /[\st,](午前|午後|上午|下午|오전|오후)?\s?(\d{1,2})(?:[:.h]| h )(\d\d)(?:[:.](\d\d)(?:[.,]\d+)?)?\s?(?:([ap])\.?\s?m\.?)?$/;
 const AFTERNOON_MARKERS = ['p', '午後', '下午', '오후'];
 /** Words between the parts of a date, as in `25 de dic. de 2022 a las 18:00`. */
 const FILLER_WORD = /^(de|del|г|р|at|um|à|a|las|às|alle|om|kl|klo)?$/;
@@ -72,12 +73,14 @@ function readDate(
       `${year.length === 2 ? 'YY' : 'YYYY'}-M-D ${timeFormat}`,
       true,
     );
-    if (dateTokens.length !== 3 || !date.isValid() || date.year() < MIN_YEAR) return undefined;
+    if (dateTokens.length !== 3 || !date.isValid() || !isInRange(date.year(), YEAR_RANGE))
+      return undefined;
     return { localDate: date.format('YYYY-MM-DD'), wallClockMs: date.valueOf() };
   }
   const createEqualReadings = (date: ParsedDate | undefined) => ({
     dayFirst: date,
     monthFirst: date,
+    yearFirst: date,
   });
 
   const [first = '', second = '', third = ''] = dateTokens;
@@ -87,6 +90,7 @@ function readDate(
   return {
     dayFirst: parseStrictly(third, second, first),
     monthFirst: parseStrictly(third, first, second),
+    yearFirst: parseStrictly(first, second, third),
   };
 }
 
@@ -98,35 +102,6 @@ export function parseDates(cells: Set<string>): Map<string, DateReadings> {
   );
   const monthNumbers = resolveMonthNames(new Set(words));
   return new Map(tokenizedCells.map(({ cell, tokens }) => [cell, readDate(tokens, monthNumbers)]));
-}
-
-/** A date of the file that is a different day under each order. */
-export type AmbiguousDate = { text: string } & Record<DateOrder, LocalDate>;
-
-export type DateOrderDetection = {
-  /** Null when only the user can tell. */
-  dateOrder: DateOrder | null;
-  /** Null when the dates prove their order. */
-  ambiguousDate: AmbiguousDate | null;
-};
-
-/** Returns the order under which more of `dates` are valid. On a tie, dotted dates are day-first. */
-export function detectDateOrder(dates: Map<string, DateReadings>): DateOrderDetection {
-  const countValidDates = (order: DateOrder) =>
-    [...dates.values()].filter((readings) => readings[order]).length;
-  const validCountDifference = countValidDates('dayFirst') - countValidDates('monthFirst');
-  if (validCountDifference !== 0)
-    return { dateOrder: validCountDifference > 0 ? 'dayFirst' : 'monthFirst', ambiguousDate: null };
-
-  for (const [text, { dayFirst, monthFirst }] of dates) {
-    if (dayFirst && monthFirst && dayFirst.localDate !== monthFirst.localDate) {
-      return {
-        dateOrder: /^\d+\./.test(text) ? 'dayFirst' : null,
-        ambiguousDate: { text, dayFirst: dayFirst.localDate, monthFirst: monthFirst.localDate },
-      };
-    }
-  }
-  return { dateOrder: 'dayFirst', ambiguousDate: null };
 }
 
 /** Returns the instant of `date` at `utcOffsetMin` or, when that is null, in the device's zone. */

@@ -21,8 +21,8 @@ function isConvertedFromLb(weightKg: number, weightLb: number): boolean {
   );
 }
 
-/** A unit in `text`, as in `100 lb`, overrides `columnUnitName`. */
-function parseWeight(
+/** Returns undefined when `text` is not a weight. Its own unit overrides `columnUnitName`. */
+export function parseWeight(
   text: string,
   columnUnitName: string,
   delimiter: string,

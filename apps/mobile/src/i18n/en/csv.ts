@@ -22,15 +22,14 @@ export const csv = {
       'It couldn’t be opened. Save a copy on this phone as “CSV UTF-8” and choose that one.',
     tooLarge: 'The file is larger than the limit of {{size}} MB.',
     empty: 'The file is empty. Export your workouts again.',
-    notText: 'This is a workbook or a zip archive. Save or unpack it as a CSV file first.',
     notUtf8: 'The file isn’t UTF-8 text. Choose the original export, or save it as “CSV UTF-8”.',
     noRows: 'The file has column names but no workouts below them.',
     unclosedQuote:
       'Row {{rowNumber}} opens a quotation mark that never closes, which hides every row below it.',
     missingColumns_one:
-      'This column is missing: {{names}}. Choose a workout export from Strong, Hevy, FitNotes or Trisplit.',
+      'This column is missing: {{names}}. Choose an export from Strong, Hevy, FitNotes or Trisplit. From a spreadsheet, save it as “CSV UTF-8”.',
     missingColumns_other:
-      'These columns are missing: {{names}}. Choose a workout export from Strong, Hevy, FitNotes or Trisplit.',
+      'These columns are missing: {{names}}. Choose an export from Strong, Hevy, FitNotes or Trisplit. From a spreadsheet, save it as “CSV UTF-8”.',
   },
   preview: {
     title: 'Preview',
@@ -68,9 +67,10 @@ export const csv = {
   },
   dateOrder: {
     title: 'Which date is {{text}}?',
-    message: 'Day and month can’t be told apart anywhere in this file.',
+    message: 'No date in this file settles the order of day, month and year.',
     dayFirst: 'Day first',
     monthFirst: 'Month first',
+    yearFirst: 'Year first',
   },
   days: {
     title: 'Choose a day',

@@ -1,6 +1,7 @@
 import { Card, OptionList, Text } from '@trisplit/ui';
 import { useTranslation } from 'react-i18next';
-import { DATE_ORDERS, type AmbiguousDate, type DateOrder } from '@/domain/csv/parseDates';
+import type { AmbiguousDate } from '@/domain/csv/detectDateOrder';
+import type { DateOrder } from '@/domain/csv/parseDates';
 import { useFormatter } from '@/hooks/useFormatter';
 
 type DateOrderCardProps = {
@@ -12,10 +13,10 @@ type DateOrderCardProps = {
 export function DateOrderCard({ date, dateOrder, onChange }: DateOrderCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const options = DATE_ORDERS.map((value) => ({
-    value,
-    label: formatDate(date[value], 'withYear'),
-    caption: t(`csv.dateOrder.${value}`),
+  const options = date.options.map((option) => ({
+    value: option.dateOrder,
+    label: formatDate(option.localDate, 'withYear'),
+    caption: t(`csv.dateOrder.${option.dateOrder}`),
   }));
   return (
     <Card className="pb-0.5">
