@@ -3,10 +3,7 @@ import path from 'node:path';
 import type { PickedDocument } from '@/services/DocumentExchange';
 
 type FileCheck = {
-  /** The npm script, for the usage line. */
-  scriptName: string;
-  /** The command's positional arguments. */
-  positionals: string[];
+  fileArgument: string;
   /** Resolves with the result to print as JSON. */
   checkDocument: (document: PickedDocument) => Promise<unknown>;
   /** Returns the message that the app shows for `error`, or undefined when it has none. */
@@ -25,22 +22,20 @@ async function openDocument(fileArgument: string): Promise<PickedDocument> {
   };
 }
 
+export function exitWithUsage(usage: string): never {
+  console.error(`Usage: ${usage}`);
+  process.exit(2);
+}
+
 /**
- * Runs `checkDocument` on the command's FILE argument. Prints the result as JSON to stdout, or an
- * error message to stderr with exit code 1. A usage error has exit code 2.
+ * Runs `checkDocument` on the file at `fileArgument`. Prints the result as JSON to stdout, or an
+ * error message to stderr with exit code 1.
  */
 export async function runFileCheck({
-  scriptName,
-  positionals,
+  fileArgument,
   checkDocument,
   describeError,
 }: FileCheck): Promise<void> {
-  const [fileArgument, ...extraArguments] = positionals;
-  if (fileArgument === undefined || extraArguments.length > 0) {
-    console.error(`Usage: npm run -s ${scriptName} -- FILE`);
-    process.exitCode = 2;
-    return;
-  }
   try {
     const result = await checkDocument(await openDocument(fileArgument));
     console.log(JSON.stringify(result, null, 2));

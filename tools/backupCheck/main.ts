@@ -1,15 +1,16 @@
-// Usage: npm run -s backup:check -- FILE
 import { createTestContext } from '@test/createTestContext';
 import { readBackup } from '@/application/backup/readBackup';
 import { restoreBackup } from '@/application/backup/restoreBackup';
 import { countBackupRows } from '@/data/backup/backupTables';
 import { BackupError } from '@/domain/backup/BackupError';
 import { describeBackupError } from '@/i18n/describeBackupError';
-import { runFileCheck } from '../runFileCheck';
+import { exitWithUsage, runFileCheck } from '../runFileCheck';
+
+const [fileArgument, ...extraArguments] = process.argv.slice(2);
+if (!fileArgument || extraArguments.length > 0) exitWithUsage('npm run -s backup:check -- FILE');
 
 void runFileCheck({
-  scriptName: 'backup:check',
-  positionals: process.argv.slice(2),
+  fileArgument,
   async checkDocument(document) {
     const backup = await readBackup(document);
     const context = await createTestContext();

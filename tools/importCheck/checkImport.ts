@@ -26,8 +26,9 @@ export async function checkImport(
   const dateOrder = (document.ambiguousDate && answers.dateOrder) ?? document.dateOrder;
   if (!dateOrder) {
     const question = i18n.t('csv.dateOrder.title', { text: document.ambiguousDate?.text ?? '' });
+    const dateOrders = document.ambiguousDate?.options.map((option) => option.dateOrder) ?? [];
     throw new BlockedImportError(
-      `${question} ${i18n.t('csv.dateOrder.message')} Pass --date-order dayFirst or monthFirst.`,
+      `${question} ${i18n.t('csv.dateOrder.message')} Pass --date-order ${dateOrders.join(' or ')}.`,
     );
   }
 

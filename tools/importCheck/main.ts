@@ -2,14 +2,13 @@ import { parseArgs } from 'node:util';
 import { describeCsvError } from '@/i18n/describeCsvFaults';
 import { parseEnum, parseUnit } from '@/domain/csv/cellValues';
 import { DATE_ORDERS } from '@/domain/csv/parseDates';
-import { runFileCheck } from '../runFileCheck';
+import { exitWithUsage, runFileCheck } from '../runFileCheck';
 import { BlockedImportError, checkImport, type Answers } from './checkImport';
 
-const USAGE =
-  'Usage: npm run -s import:check -- FILE [--unit kg|lb] [--date-order dayFirst|monthFirst]';
+const USAGE = `npm run -s import:check -- FILE [--unit kg|lb] [--date-order ${DATE_ORDERS.join('|')}]`;
 
 /** Returns undefined when the command line does not follow `USAGE`. */
-function parseCommandLine(): { filePath: string; answers: Answers } | undefined {
+function parseCommandLine(): { fileArgument: string; answers: Answers } | undefined {
   try {
     const { values, positionals } = parseArgs({
       allowPositionals: true,
@@ -18,27 +17,21 @@ function parseCommandLine(): { filePath: string; answers: Answers } | undefined 
         'date-order': { type: 'string', default: '' },
       },
     });
-    const [filePath] = positionals;
+    const [fileArgument] = positionals;
     const unit = parseUnit(values.unit);
     const dateOrder = parseEnum(values['date-order'], DATE_ORDERS);
     const isDateOrderValid = values['date-order'] === '' || dateOrder !== undefined;
-    if (!filePath || positionals.length > 1 || !unit || !isDateOrderValid) return undefined;
-    return { filePath, answers: { unit, dateOrder } };
+    if (!fileArgument || positionals.length > 1 || !unit || !isDateOrderValid) return undefined;
+    return { fileArgument, answers: { unit, dateOrder } };
   } catch {
     return undefined;
   }
 }
 
-const commandLine = parseCommandLine();
-if (commandLine) {
-  void runFileCheck({
-    scriptName: 'import:check',
-    positionals: [commandLine.filePath],
-    checkDocument: (document) => checkImport(document, commandLine.answers, console.warn),
-    describeError: (error) =>
-      error instanceof BlockedImportError ? error.message : describeCsvError(error),
-  });
-} else {
-  console.error(USAGE);
-  process.exitCode = 2;
-}
+const { fileArgument, answers } = parseCommandLine() ?? exitWithUsage(USAGE);
+void runFileCheck({
+  fileArgument,
+  checkDocument: (document) => checkImport(document, answers, console.warn),
+  describeError: (error) =>
+    error instanceof BlockedImportError ? error.message : describeCsvError(error),
+});
