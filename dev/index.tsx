@@ -9,6 +9,8 @@ async function startPreview() {
   enableScopedThemes();
   lockClippedViews();
   const services = await createPreviewServices();
+  // The launch benchmark starts at this mark.
+  performance.mark('app-mount');
   registerRootComponent(() => (
     <PhoneFrame>
       <App services={services} />

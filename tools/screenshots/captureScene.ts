@@ -2,6 +2,7 @@ import path from 'node:path';
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import type { Preview } from '../browser/withPreview';
+import { auditControls } from './auditControls';
 import type { Scene } from './Scene';
 
 export const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -77,6 +78,7 @@ export async function captureScene(
     ]);
     const join = { across: images.length, shim: CONTACT_SHEET_GAP * scale, background: '#8d8980' };
     await sharp(images, { join }).toFile(path.join(OUTPUT_DIRECTORY, `${name}.png`));
+    await auditControls(page);
   } catch (error) {
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'failed', `${name}.png`) });
     throw error;

@@ -1,36 +1,26 @@
-import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { CATALOG } from '@/data/catalog/catalog';
 import { sumBy } from '@/domain/collections';
+import { ASSET_INDEX_PATH, getAssetPaths } from './paths';
 
-const APP_DIRECTORY = path.resolve(__dirname, '../../../apps/mobile');
-const ASSET_DIRECTORY = path.join(APP_DIRECTORY, 'assets/demos');
 const MAX_TOTAL_BYTE_COUNT = 34_000_000;
-
-const EXPECTED_FILE_NAMES = CATALOG.flatMap(({ slug }) =>
-  ['', '-still', '-start', '-finish'].map((suffix) => `${slug}${suffix}.webp`),
-);
+const ASSET_PATHS = CATALOG.flatMap(({ slug }) => Object.values(getAssetPaths(slug)));
 
 it('has the loop and the three stills of every catalog entry', () => {
+  expect(ASSET_PATHS.filter((assetPath) => !existsSync(assetPath))).toEqual([]);
+});
+
+it('imports every file in demoAssets.ts', () => {
+  const source = readFileSync(ASSET_INDEX_PATH, 'utf8');
+
   expect(
-    EXPECTED_FILE_NAMES.filter((name) => !existsSync(path.join(ASSET_DIRECTORY, name))),
+    ASSET_PATHS.filter((assetPath) => !source.includes(`/${path.basename(assetPath)}'`)),
   ).toEqual([]);
 });
 
-it('bundles every file through demoAssets.ts', () => {
-  const source = readFileSync(
-    path.join(APP_DIRECTORY, 'src/components/exercise/demoAssets.ts'),
-    'utf8',
-  );
-
-  expect(EXPECTED_FILE_NAMES.filter((name) => !source.includes(`/${name}'`))).toEqual([]);
-});
-
 it('stays within 34 MB in all', () => {
-  const byteCount = sumBy(
-    readdirSync(ASSET_DIRECTORY),
-    (name) => statSync(path.join(ASSET_DIRECTORY, name)).size,
+  expect(sumBy(ASSET_PATHS, (assetPath) => statSync(assetPath).size)).toBeLessThanOrEqual(
+    MAX_TOTAL_BYTE_COUNT,
   );
-
-  expect(byteCount).toBeLessThanOrEqual(MAX_TOTAL_BYTE_COUNT);
 });
