@@ -1,12 +1,13 @@
 import './global.css';
+import '@/i18n/i18n';
 import { ThemeProvider, useAreFontsReady } from '@trisplit/ui';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { LogBox } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AppEffects } from '@/components/AppEffects';
 import { AppContextProvider } from '@/hooks/useAppContext';
-import { i18n } from '@/i18n/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ErrorBoundary } from '@/screens/launch/ErrorBoundary';
 import { LaunchErrorScreen } from '@/screens/launch/LaunchErrorScreen';
@@ -19,6 +20,7 @@ LogBox.ignoreLogs(['[Reanimated] Dependencies should only be used on the web']);
 type AppProps = { services: Services };
 
 function AppContent({ services }: AppProps) {
+  const { t } = useTranslation();
   const areFontsReady = useAreFontsReady();
   const { launchState, retryLaunch } = useLaunch(services);
   const isReady = areFontsReady && launchState.status !== 'pending';
@@ -32,7 +34,7 @@ function AppContent({ services }: AppProps) {
     return <LaunchErrorScreen error={launchState.error} onRetry={retryLaunch} />;
   return (
     <AppContextProvider value={launchState.context}>
-      <ThemeProvider closeLabel={i18n.t('common.close')}>
+      <ThemeProvider closeLabel={t('common.close')}>
         <AppEffects />
         <RootNavigator />
       </ThemeProvider>

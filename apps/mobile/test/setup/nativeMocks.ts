@@ -15,3 +15,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+// Reanimated's mock of `useAnimatedRef` is not callable, which the reorderable list requires.
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useAnimatedRef: jest.requireActual('react-native-reanimated').useAnimatedRef,
+}));
