@@ -10,7 +10,6 @@ import { EXERCISE_DETAIL_SCENARIOS } from './exerciseDetailScenarios';
 import { GUIDANCE_SCENARIOS } from './guidanceScenarios';
 import { JOURNAL_SCENARIOS } from './journalScenarios';
 import { PROGRAM_SCENARIOS } from './programScenarios';
-import { SETTINGS_SCENARIOS } from './settingsScenarios';
 import type { Scenario, Scenarios } from './Scenario';
 
 function createDailyScenario(sessionCount: number): Scenario {
@@ -26,7 +25,6 @@ const SCENARIOS: Scenarios = {
   ...GUIDANCE_SCENARIOS,
   ...JOURNAL_SCENARIOS,
   ...PROGRAM_SCENARIOS,
-  ...SETTINGS_SCENARIOS,
 
   empty: () => undefined,
   extremes: loadExtremeValues,

@@ -17,7 +17,7 @@ const ANIMATION_DURATION_MS = 500;
 const THEME_CHANGE_DURATION_MS = 150;
 const CONTACT_SHEET_GAP = 12;
 
-export type CaptureOptions = { scale: number };
+type CaptureOptions = { scale: number };
 
 async function openScene(page: Page, previewUrl: string, scene: Scene): Promise<void> {
   const url = new URL(previewUrl);

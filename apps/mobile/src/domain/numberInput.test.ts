@@ -8,6 +8,8 @@ it.each([
   ['65.', 65],
   [',5', 0.5],
   ['1000', 1000],
+  ['٦٥٫٥', 65.5],
+  ['۶۵', 65],
 ])('reads "%s" as %d', (text, expectedValue) => {
   expect(parseNumberInput(text, WEIGHT_RULE)).toBe(expectedValue);
 });

@@ -8,9 +8,14 @@ const MAX_PLATE_REPEAT_COUNT = 2;
 
 /** Creates the functions that format numbers for `region` and weights in `unit`. */
 export function createNumberFormatter(region: Region, unit: Unit) {
-  const options = { maximumFractionDigits: 2, numberingSystem: 'latn' };
-  const numberFormat = new Intl.NumberFormat(region.languageTag, options);
-  const inputFormat = new Intl.NumberFormat(region.languageTag, { ...options, useGrouping: false });
+  // The app's text has Latin digits, and Hermes on iOS ignores the `numberingSystem` option.
+  const locale =
+    new Intl.NumberFormat(region.languageTag).format(1) === '1'
+      ? region.languageTag
+      : i18n.language;
+  const options = { maximumFractionDigits: 2 };
+  const numberFormat = new Intl.NumberFormat(locale, options);
+  const inputFormat = new Intl.NumberFormat(locale, { ...options, useGrouping: false });
 
   /** `6240.5` → `6,240.5` */
   const formatNumber = (value: number) => numberFormat.format(value);

@@ -28,3 +28,9 @@ it.each([
 ])('formats %d kg of load type %s as "%s"', (weightKg, loadType, expectedText) => {
   expect(getFormatter(UNITED_STATES, 'kg').formatLoad(weightKg, loadType)).toBe(expectedText);
 });
+
+it('uses Latin digits in a locale that has others', () => {
+  expect(getFormatter({ ...GERMANY, languageTag: 'ar-EG' }, 'kg').formatWeight(62.5)).toBe(
+    '62.5 kg',
+  );
+});

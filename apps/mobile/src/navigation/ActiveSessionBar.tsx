@@ -38,7 +38,7 @@ export function ActiveSessionBar() {
       className="px-3 py-2"
       onPress={() => navigation.navigate('Session')}
     >
-      <InverseCard className="flex-row items-center gap-2.5 py-2 pr-4 pl-5 shadow-none">
+      <InverseCard className="flex-row items-center gap-2.5 py-2 pr-4 pl-5 [box-shadow:none]">
         <View className="flex-1">
           <Text variant="heading" numberOfLines={1}>
             {isNarrowScreen && timer ? day : t('session.inProgress', { day })}

@@ -14,6 +14,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     >
       <ActiveSessionBar />
       <View
+        collapsable={false}
         role="tablist"
         className="flex-row border-t border-separator bg-surface px-2"
         style={{ paddingBottom: insets.bottom }}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addFinishedSession, BENCH_PRESS, buildSets, configureSlot } from '@test/builders';
-import { getButton, pressButton, pressControl, renderApp } from '@test/renderApp';
+import { fillField, getButton, pressButton, pressControl, renderApp } from '@test/renderApp';
 
 it('acceptance 1: a fresh install shows three days with the seeded exercises', async () => {
   await renderApp();
@@ -61,4 +61,42 @@ it('acceptance 10: Legs sessions of 40 and 60 min show an average of 50 min', as
   });
 
   expect(getButton(/^Start Legs/)).toHaveTextContent(/avg 50 min/);
+});
+
+it('acceptance 7: after editing to 4 sets of 6–8, the next session shows 4 chips with that target', async () => {
+  await renderApp();
+  await pressControl('tab', 'Program');
+  await pressButton(/^Bench Press/);
+  await pressControl('tab', 'Sets & reps');
+
+  await pressButton('Increase sets');
+  await pressButton('Decrease min reps');
+  await pressButton('Decrease min reps');
+  await pressButton(/^Edit max reps/);
+  fillField('Max reps', '8');
+  await pressButton('Save');
+  await pressButton('Back');
+  await pressControl('tab', 'Home');
+  await pressButton(/^Start Push/);
+
+  expect(screen.getByText('4 × 6–8')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /^Set \d, target 6 reps/ })).toHaveLength(4);
+});
+
+it('acceptance 8: after a swap to an alternative, this session and the next list the new exercise', async () => {
+  await renderApp();
+  await pressButton(/^Start Push/);
+  await pressButton(/^Bench Press/);
+
+  await pressButton('Swap');
+  await pressButton(/^Dumbbell Bench Press/);
+
+  expect(screen.getByRole('heading', { name: 'Dumbbell Bench Press' })).toBeOnTheScreen();
+
+  await pressButton('Finish');
+  await pressButton('Discard workout');
+  await pressButton(/^Start Push/);
+
+  expect(screen.getByRole('heading', { name: 'Dumbbell Bench Press' })).toBeOnTheScreen();
+  expect(screen.queryByText('Bench Press')).toBeNull();
 });

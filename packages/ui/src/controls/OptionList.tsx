@@ -11,7 +11,7 @@ export type OptionListProps<Value> = {
 /** A single choice, one row per option. */
 export function OptionList<Value>({ options, value, onChange }: OptionListProps<Value>) {
   return (
-    <View role="radiogroup">
+    <View collapsable={false} role="radiogroup">
       <List>
         {options.map((option) => {
           const isSelected = option.value === value;

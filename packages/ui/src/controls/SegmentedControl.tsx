@@ -24,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   const isTabList = optionRole === 'tab';
   return (
     <View
+      collapsable={false}
       role={isTabList ? 'tablist' : 'radiogroup'}
       className={twMerge('flex-row rounded-full bg-surface-secondary px-[3px]', className)}
       {...props}

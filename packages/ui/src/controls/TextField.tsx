@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 import { Text } from '../display/Text';
 import { useThemeColor } from '../theme/colors';
@@ -30,6 +30,7 @@ export function TextField({
   suffix,
   isLarge = false,
   accessory,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...props
@@ -38,6 +39,14 @@ export function TextField({
   const placeholderColor = useThemeColor('muted');
   const cursorColor = useThemeColor('accent');
   const hasError = errorMessage !== undefined;
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  // iOS applies `selectTextOnFocus` for the focus command, but not for `autoFocus`.
+  const needsFocusCommand = Platform.OS === 'ios' && autoFocus && props.selectTextOnFocus;
+
+  useEffect(() => {
+    if (needsFocusCommand) inputRef.current?.focus();
+  }, [needsFocusCommand]);
+
   return (
     <View className="gap-1.5">
       <Text aria-hidden variant="section" color="muted" className="px-1">
@@ -51,7 +60,9 @@ export function TextField({
           )}
         >
           <TextInput
+            ref={inputRef}
             aria-label={label}
+            autoFocus={autoFocus && !needsFocusCommand}
             maxFontSizeMultiplier={1.6}
             placeholderTextColor={placeholderColor}
             cursorColor={cursorColor}

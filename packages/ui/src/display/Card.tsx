@@ -3,8 +3,10 @@ import { twMerge } from 'tailwind-merge';
 import { ScopedTheme } from 'uniwind';
 import { Pressable, type PressableProps } from '../controls/Pressable';
 
-// The padding is 15 because the border adds 1.
-const CARD_CLASSES = 'rounded-card border border-border bg-surface p-[15px] shadow-surface';
+// The padding is 15 because the border adds 1. Tailwind's shadow classes would add four transparent
+// shadows, which a phone draws.
+const CARD_CLASSES =
+  'rounded-card border border-border bg-surface p-[15px] [box-shadow:var(--surface-shadow)]';
 
 export function Card({ className, ...props }: ViewProps) {
   return <View className={twMerge(CARD_CLASSES, className)} {...props} />;
@@ -19,7 +21,7 @@ export function InverseCard({ className, children, ...props }: ViewProps) {
   return (
     <View
       className={twMerge(
-        'rounded-inverse-card border border-white/5 bg-surface-inverse p-5 shadow-overlay',
+        'rounded-inverse-card border border-white/5 bg-surface-inverse p-5 [box-shadow:var(--overlay-shadow)]',
         className,
       )}
       {...props}

@@ -1,4 +1,6 @@
 import {
+  PixelRatio,
+  Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
@@ -42,6 +44,7 @@ const VARIANTS = {
 };
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
+const NATURAL_LINE_HEIGHT_STYLE: TextStyle = { lineHeight: undefined };
 
 export type TextProps = NativeTextProps & {
   variant?: keyof typeof VARIANTS;
@@ -54,15 +57,23 @@ export function Text({
   variant = 'body',
   color = 'foreground',
   isTabular = false,
+  maxFontSizeMultiplier = VARIANTS[variant].maxScale,
   className,
   style,
   ...props
 }: TextProps) {
+  // Android scales a fixed line height beyond `maxFontSizeMultiplier`.
+  const needsNaturalLineHeight =
+    Platform.OS === 'android' && PixelRatio.getFontScale() > (maxFontSizeMultiplier ?? Infinity);
   return (
     <NativeText
-      maxFontSizeMultiplier={VARIANTS[variant].maxScale}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       className={twJoin(VARIANTS[variant].className, TEXT_COLOR_CLASSES[color], className)}
-      style={[isTabular && TABULAR_STYLE, style]}
+      style={[
+        isTabular && TABULAR_STYLE,
+        needsNaturalLineHeight && NATURAL_LINE_HEIGHT_STYLE,
+        style,
+      ]}
       {...props}
     />
   );

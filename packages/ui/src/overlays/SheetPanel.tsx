@@ -13,6 +13,8 @@ import { LabelsContext } from '../theme/labels';
 import { DURATION_MS } from '../theme/motion';
 
 const ANIMATION_CONFIG = { duration: DURATION_MS.long };
+/** Leaves horizontal swipes to the sheet's content. */
+const PAN_ACTIVATION_OFFSETS: [number, number] = [-10, 10];
 const CORNER_RADIUS = 28;
 
 export type SheetProps = PropsWithChildren<{
@@ -51,6 +53,7 @@ export function SheetPanel({
 
   return (
     <View
+      collapsable={false}
       aria-hidden={!isOpen}
       className="absolute inset-0"
       pointerEvents={isOpen ? 'auto' : 'none'}
@@ -64,6 +67,7 @@ export function SheetPanel({
         accessibilityRole={null}
         accessibilityLabel={null}
         topInset={topInset}
+        activeOffsetY={PAN_ACTIVATION_OFFSETS}
         enablePanDownToClose={isSwipeable}
         animationConfigs={ANIMATION_CONFIG}
         backgroundComponent={null}
@@ -81,6 +85,7 @@ export function SheetPanel({
           showsVerticalScrollIndicator={false}
         >
           <View
+            collapsable={false}
             role="dialog"
             aria-label={title}
             onAccessibilityEscape={onClose}

@@ -11,7 +11,12 @@ type DayPillsProps = { day: Day; onChange: (day: Day) => void };
 export function DayPills({ day: selectedDay, onChange }: DayPillsProps) {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('training.dayLabel')} className="flex-row gap-2">
+    <View
+      collapsable={false}
+      role="radiogroup"
+      aria-label={t('training.dayLabel')}
+      className="flex-row gap-2"
+    >
       {DAYS.map((day) => {
         const isSelected = day === selectedDay;
         const { text, textOnFill, fillClass } = DAY_COLORS[day];

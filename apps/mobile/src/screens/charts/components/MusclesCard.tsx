@@ -52,7 +52,7 @@ export function MusclesCard({ muscleSetCounts }: MusclesCardProps) {
       <Text role="heading" variant="section" color="muted">
         {t('charts.muscles.listTitle')}
       </Text>
-      <View role="list" className="gap-2.5">
+      <View collapsable={false} role="list" className="gap-2.5">
         {trainedMuscles.map((entry) => (
           <MuscleBar key={entry.muscle} {...entry} maxSetCount={maxSetCount} />
         ))}

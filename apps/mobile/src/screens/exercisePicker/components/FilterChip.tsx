@@ -45,7 +45,7 @@ export function FilterChip<Value extends string>({
         onPress={openSheet}
       />
       <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
-        <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
+        <View collapsable={false} role="radiogroup" className="flex-row flex-wrap gap-x-2">
           {[null, ...values].map((option) => (
             <Chip
               key={option ?? 'all'}

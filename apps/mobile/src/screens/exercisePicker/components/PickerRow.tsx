@@ -37,7 +37,6 @@ export const PickerRow = memo(function PickerRow({
   const name = formatExerciseName(exercise);
   const content = (
     <>
-      {' '}
       <View className={twJoin(isDisabled && 'opacity-40')}>
         <ExerciseThumbnail exercise={exercise} size={52} />
       </View>

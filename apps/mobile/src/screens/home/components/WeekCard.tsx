@@ -54,7 +54,12 @@ export function WeekCard(props: WeekCardProps) {
   const { services } = useAppContext();
   const weekDates = getWeekDates(props.today, services.region.firstWeekday);
   return (
-    <Card role="list" aria-label={t('home.week.title')} className="flex-row px-2 py-2.5">
+    <Card
+      collapsable={false}
+      role="list"
+      aria-label={t('home.week.title')}
+      className="flex-row px-2 py-2.5"
+    >
       {planWeek({ ...props, weekDates }).map((weekDate) => (
         <WeekColumn
           key={weekDate.localDate}

@@ -43,7 +43,12 @@ export function SlotCard({ slot, slotCount, isExpanded, onToggle, onMove }: Slot
 
   return (
     <View className="px-5 py-[5px]">
-      <Card className={twJoin('p-0', isDragging && 'border-accent-text shadow-overlay')}>
+      <Card
+        className={twJoin(
+          'p-0',
+          isDragging && 'border-accent-text [box-shadow:var(--overlay-shadow)]',
+        )}
+      >
         <View className="flex-row items-center pr-[3px]">
           <DragHandle
             aria-label={t('program.reorder.handle', { exercise: exercise.name })}

@@ -18,7 +18,7 @@ export function RepCorrectionRow({ entry }: RepCorrectionRowProps) {
       <Text variant="section" color="muted">
         {title}
       </Text>
-      <View role="radiogroup" aria-label={title} className="flex-row">
+      <View collapsable={false} role="radiogroup" aria-label={title} className="flex-row">
         {getRepCorrectionOptions(entry).map((reps) => {
           const isSelected = reps === entry.reps;
           return (
@@ -32,7 +32,7 @@ export function RepCorrectionRow({ entry }: RepCorrectionRowProps) {
             >
               <View
                 className={twJoin(
-                  'aspect-square w-full max-w-11 items-center justify-center rounded-full',
+                  'aspect-square max-h-11 w-full max-w-11 items-center justify-center rounded-full',
                   isSelected && 'bg-surface-secondary',
                 )}
               >

@@ -16,6 +16,7 @@ export function PresetChips({ field, values, formatLabel }: PresetChipsProps) {
   const { formatInputNumber } = useFormatter();
   return (
     <View
+      collapsable={false}
       role="radiogroup"
       aria-label={t('settings.presets')}
       className="-my-1 flex-row flex-wrap gap-x-2"

@@ -1,3 +1,0 @@
-import type { Scenarios } from './Scenario';
-
-export const SETTINGS_SCENARIOS: Scenarios = {};
