@@ -1,10 +1,11 @@
 // Usage: npm run screenshots -- [--scale N] [scene name prefix…]
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { withPreview, type Preview } from '../browser/withPreview';
 import { captureScene, OUTPUT_DIRECTORY } from './captureScene';
 import * as sceneGroups from './scenes';
 
-const CONCURRENT_PAGE_COUNT = 2;
+const CONCURRENT_PAGE_COUNT = Math.min(availableParallelism(), 4);
 
 const { values, positionals: prefixes } = parseArgs({
   allowPositionals: true,

@@ -231,7 +231,7 @@ export const PULL_EXERCISES: CatalogEntry[] = [
     loadType: 'bodyweight',
     muscles: ['lats'],
     secondaryMuscles: ['upperBack', 'biceps'],
-    aliases: ['Wide-Grip Pull-Up'],
+    aliases: [],
     instructionSteps: [
       'Hang from the bar with your palms forward, just wider than your shoulders.',
       'Pull your shoulders down, then drive your elbows toward your ribs.',
