@@ -15,5 +15,9 @@ function rewriteSelectors(rules: CSSRuleList): void {
  * is HeroUI's. This makes the design system's block apply too, as it does on a phone.
  */
 export function enableScopedThemes(): void {
-  for (const styleSheet of Array.from(document.styleSheets)) rewriteSelectors(styleSheet.cssRules);
+  // Metro inserts the stylesheet when the app first renders, and replaces it after each edit.
+  new MutationObserver(() => {
+    for (const styleSheet of Array.from(document.styleSheets))
+      rewriteSelectors(styleSheet.cssRules);
+  }).observe(document.head, { childList: true, subtree: true });
 }
