@@ -12,6 +12,12 @@ export function listPerformedExercises(session: SessionDetail): SessionExerciseD
   return session.exercises.filter((detail) => listSetEntries(detail).length > 0);
 }
 
+/** Returns the `setIndex` that follows the last working set of `exerciseId` in `session`. */
+export function getNextSetIndex(session: SessionDetail, exerciseId: string): number {
+  const detail = session.exercises.find((row) => row.exerciseId === exerciseId);
+  return (detail?.workingSets.at(-1)?.setIndex ?? -1) + 1;
+}
+
 /** Returns whether `entry` is the only working set of `session`, or its only set of any kind. */
 export function isOnlySet(session: SessionDetail, entry: SetEntry): boolean {
   if (!entry.isWarmup) return session.workingSetCount === 1;

@@ -11,7 +11,7 @@ import {
   correctHistorySet,
   removeHistorySet,
 } from '@/application/history/setCorrections';
-import { isOnlySet, listPerformedExercises } from '@/domain/finishedSession';
+import { getNextSetIndex, isOnlySet, listPerformedExercises } from '@/domain/finishedSession';
 import { DURATION_SEC_RANGE } from '@/domain/limits';
 import { addDays, getLocalDate } from '@/domain/localDate';
 import { dayArbitrary, setValuesArbitrary, textArbitrary } from './arbitraries';
@@ -26,10 +26,17 @@ export const HISTORY_COMMANDS = {
       listFinishedSessions(context).flatMap((session) => {
         const performedIds = listPerformedExercises(session).map((row) => row.exerciseId);
         const exerciseIds = [...performedIds, ...listPickerIds(context, performedIds)];
-        return exerciseIds.map((exerciseId) => ({ sessionId: session.id, exerciseId }));
+        return exerciseIds.map((exerciseId) => ({
+          sessionId: session.id,
+          exerciseId,
+          setIndex: getNextSetIndex(session, exerciseId),
+        }));
       }),
     run: (context, { target, input }) =>
-      addHistorySet(context, target.sessionId, target.exerciseId, input),
+      addHistorySet(context, target.sessionId, target.exerciseId, {
+        ...input,
+        setIndex: target.setIndex,
+      }),
     updateModel: ({ model }, { target, input }) =>
       editModelSets(model, target, (sets) => sets.push(input)),
   },

@@ -87,7 +87,7 @@ describe('sets', () => {
     const expectedSlot = getSlot(context);
 
     correctHistorySet(context, exercises[0]!.workingSets[0]!, { reps: 5, weightKg: 100 });
-    addHistorySet(context, id, BENCH_PRESS_ID, { reps: 5, weightKg: 110 });
+    addHistorySet(context, id, BENCH_PRESS_ID, { setIndex: 3, reps: 5, weightKg: 110 });
 
     expect(getSlot(context)).toEqual(expectedSlot);
     expect(getActiveSession(context).restEndsAt).toBeNull();
@@ -103,10 +103,24 @@ describe('sets', () => {
     expect(readSession(id)).toMatchObject({ workingSetCount: 1, volumeKg: 480 });
   });
 
+  it('adds one set when the same setIndex is added twice', () => {
+    const { id } = addLatestSession();
+    const newSet = { setIndex: 3, reps: 5, weightKg: 60 };
+
+    addHistorySet(context, id, BENCH_PRESS_ID, newSet);
+    addHistorySet(context, id, BENCH_PRESS_ID, newSet);
+
+    expect(readSession(id).workingSetCount).toBe(4);
+  });
+
   it('appends an exercise that the session lacks', () => {
     const { id } = addLatestSession();
 
-    addHistorySet(context, id, getCatalogExerciseId('overhead-press'), { reps: 10, weightKg: 40 });
+    addHistorySet(context, id, getCatalogExerciseId('overhead-press'), {
+      setIndex: 0,
+      reps: 10,
+      weightKg: 40,
+    });
 
     expect(readSession(id).exercises).toMatchObject([
       { exercise: { slug: BENCH_PRESS } },

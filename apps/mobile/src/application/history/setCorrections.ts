@@ -41,24 +41,29 @@ function appendExercise(
   });
 }
 
-/** Appends a working set to a finished session, adding `exerciseId` when the session lacks it. */
+/**
+ * Adds the working set at `setIndex` to a finished session, and `exerciseId` when the session lacks
+ * it. Does nothing when that set exists.
+ */
 export function addHistorySet(
   context: AppContext,
   sessionId: string,
   exerciseId: string,
-  { reps, weightKg }: SetValues,
+  { setIndex, reps, weightKg }: SetValues & Pick<SetEntry, 'setIndex'>,
 ): void {
   editFinishedSession(context, sessionId, (session) => {
     if (!session.exercises.some((detail) => detail.exerciseId === exerciseId))
       appendExercise(context, session, exerciseId, weightKg);
 
     const detail = readExerciseDetail(context, sessionId, exerciseId);
+    if (detail.workingSets.some((entry) => entry.setIndex === setIndex)) return;
+
     insertSetEntry(context.database, {
       id: context.services.createId(),
       sessionId,
       sessionExerciseId: detail.id,
       exerciseId,
-      setIndex: (detail.workingSets.at(-1)?.setIndex ?? -1) + 1,
+      setIndex,
       isWarmup: false,
       targetReps: reps,
       reps,

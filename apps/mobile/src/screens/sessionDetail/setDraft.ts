@@ -2,6 +2,7 @@ import type { Database } from '@/data/database';
 import { readExercise } from '@/data/exercises';
 import { readKnownWeight } from '@/data/knownWeights';
 import { DEFAULT_PRESCRIPTION } from '@/domain/defaults';
+import { getNextSetIndex } from '@/domain/finishedSession';
 import type { SessionDetail, SessionExerciseDetail, SetEntry } from '@/domain/model';
 
 /** The set in the editor: a stored `entry`, or a new working set while `entry` is null. */
@@ -28,7 +29,7 @@ export function createNewSetDraft(
     exercise: readExercise(database, exerciseId),
     incrementKg,
     entry: null,
-    setIndex: lastSet ? lastSet.setIndex + 1 : 0,
+    setIndex: getNextSetIndex(session, exerciseId),
     isWarmup: false,
     reps: lastSet?.reps ?? (detail ?? DEFAULT_PRESCRIPTION).repMin,
     weightKg: lastSet?.weightKg ?? weightKg,

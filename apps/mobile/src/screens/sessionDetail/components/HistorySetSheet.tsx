@@ -36,10 +36,10 @@ export function HistorySetSheet({
   const runOperation = useOperation();
   const showDialog = useDialog();
 
-  function saveSet({ exercise, entry }: SetDraft, values: SetValues) {
+  function saveSet({ exercise, entry, setIndex }: SetDraft, values: SetValues) {
     const isSaved = entry
       ? runOperation(correctHistorySet, entry, values)
-      : runOperation(addHistorySet, session.id, exercise.id, values);
+      : runOperation(addHistorySet, session.id, exercise.id, { ...values, setIndex });
     if (isSaved) onClose();
   }
 
