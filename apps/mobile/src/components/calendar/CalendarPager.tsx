@@ -24,6 +24,8 @@ const ARROW_CLASSES = 'size-11 items-center justify-center';
 type CalendarPagerProps = PropsWithChildren<{
   period: keyof typeof PERIODS;
   periodStart: LocalDate;
+  /** Periods that start after it are unreachable. */
+  maxDate: LocalDate | undefined;
   onChange: (periodStart: LocalDate) => void;
   onTitlePress: () => void;
 }>;
@@ -32,6 +34,7 @@ type CalendarPagerProps = PropsWithChildren<{
 export function CalendarPager({
   period,
   periodStart,
+  maxDate,
   onChange,
   onTitlePress,
   children,
@@ -40,8 +43,10 @@ export function CalendarPager({
   const { formatDate } = useFormatter();
   const { monthCount, dateStyle, toggleIcon } = PERIODS[period];
   const title = formatDate(periodStart, dateStyle);
+  const isLastPeriod = maxDate !== undefined && addMonths(periodStart, monthCount) > maxDate;
 
   function stepPeriod(direction: 1 | -1) {
+    if (direction === 1 && isLastPeriod) return;
     const newStart = addMonths(periodStart, direction * monthCount);
     onChange(newStart);
     AccessibilityInfo.announceForAccessibility(formatDate(newStart, dateStyle));
@@ -81,6 +86,7 @@ export function CalendarPager({
         <Pressable
           aria-label={t(`journal.calendar.next.${period}`)}
           className={ARROW_CLASSES}
+          disabled={isLastPeriod}
           onPress={() => stepPeriod(1)}
         >
           <Icon icon={ChevronRight} />

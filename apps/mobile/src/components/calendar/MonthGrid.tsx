@@ -9,9 +9,14 @@ import type { LocalDate } from '@/domain/model';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useQuery } from '@/hooks/useQuery';
 
-type MonthButtonProps = { monthStart: LocalDate; isSelected: boolean; onPress: () => void };
+type MonthButtonProps = {
+  monthStart: LocalDate;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+};
 
-function MonthButton({ monthStart, isSelected, onPress }: MonthButtonProps) {
+function MonthButton({ monthStart, isSelected, isDisabled, onPress }: MonthButtonProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const sessionCount = useQuery(readCalendarEntries, monthStart).length;
@@ -20,6 +25,7 @@ function MonthButton({ monthStart, isSelected, onPress }: MonthButtonProps) {
     <Pressable
       aria-label={`${formatDate(monthStart, 'monthYear')}: ${countText}`}
       aria-selected={isSelected}
+      disabled={isDisabled}
       className={twJoin(
         'min-h-14 items-center justify-center rounded-chip px-0.5',
         isSelected ? 'bg-foreground' : 'bg-surface-tertiary',
@@ -44,11 +50,18 @@ function MonthButton({ monthStart, isSelected, onPress }: MonthButtonProps) {
 type MonthGridProps = {
   yearStart: LocalDate;
   selectedMonthStart: LocalDate;
+  /** Later months are disabled. */
+  maxDate: LocalDate | undefined;
   onSelectMonth: (monthStart: LocalDate) => void;
 };
 
 /** The months of one year, each with its session count. */
-export function MonthGrid({ yearStart, selectedMonthStart, onSelectMonth }: MonthGridProps) {
+export function MonthGrid({
+  yearStart,
+  selectedMonthStart,
+  maxDate,
+  onSelectMonth,
+}: MonthGridProps) {
   const monthStarts = createIndices(MONTHS_PER_YEAR).map((index) => addMonths(yearStart, index));
   return (
     <View className="flex-row flex-wrap p-1">
@@ -57,6 +70,7 @@ export function MonthGrid({ yearStart, selectedMonthStart, onSelectMonth }: Mont
           <MonthButton
             monthStart={monthStart}
             isSelected={monthStart === selectedMonthStart}
+            isDisabled={maxDate !== undefined && monthStart > maxDate}
             onPress={() => onSelectMonth(monthStart)}
           />
         </View>

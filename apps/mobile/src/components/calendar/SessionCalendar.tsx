@@ -10,7 +10,7 @@ type SessionCalendarProps = DateGridProps & { onSelectMonth: (monthStart: LocalD
 
 /** A month of workouts. Its title opens the year view, which jumps to any month. */
 export function SessionCalendar({ onSelectMonth, ...gridProps }: SessionCalendarProps) {
-  const { monthStart, entries } = gridProps;
+  const { monthStart, entries, maxDate } = gridProps;
   /** Null while the dates are shown. */
   const [yearStart, setYearStart] = useState<LocalDate | null>(null);
   const [lastMonthStart, setLastMonthStart] = useState(monthStart);
@@ -24,12 +24,14 @@ export function SessionCalendar({ onSelectMonth, ...gridProps }: SessionCalendar
       <CalendarPager
         period="year"
         periodStart={yearStart}
+        maxDate={maxDate}
         onChange={setYearStart}
         onTitlePress={() => setYearStart(null)}
       >
         <MonthGrid
           yearStart={yearStart}
           selectedMonthStart={monthStart}
+          maxDate={maxDate}
           onSelectMonth={(selectedMonthStart) => {
             setYearStart(null);
             onSelectMonth(selectedMonthStart);
@@ -42,6 +44,7 @@ export function SessionCalendar({ onSelectMonth, ...gridProps }: SessionCalendar
     <CalendarPager
       period="month"
       periodStart={monthStart}
+      maxDate={maxDate}
       onChange={onSelectMonth}
       onTitlePress={() => setYearStart(getYearStart(monthStart))}
     >

@@ -13,7 +13,7 @@ export const journal = {
   },
   empty: {
     title: 'No workouts yet',
-    message: 'Every workout you finish shows up here.',
+    message: 'Finished workouts show up here.',
     start: 'Start a workout',
     import: 'Import workouts',
     dateTitle: 'No workout on this day',

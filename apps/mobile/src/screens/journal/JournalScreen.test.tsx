@@ -142,6 +142,7 @@ describe('session', () => {
 
     expect(getButton(/ 22 January/)).toBeEnabled();
     expect(getButton(/ 23 January/)).toBeDisabled();
+    expect(getButton('Next month')).toBeDisabled();
   });
 
   it('updates the average on Home after its duration is corrected', async () => {
