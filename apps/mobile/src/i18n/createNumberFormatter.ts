@@ -23,6 +23,9 @@ export function createNumberFormatter(region: Region, unit: Unit) {
   /** `6240.5` → `6240.5`, which `parseNumberInput` reads. */
   const formatInputNumber = (value: number) => inputFormat.format(value);
 
+  /** `1.25` → `1.25 kg`, for a `value` that is already in `unit`. */
+  const formatAmount = (value: number) => `${formatNumber(value)} ${unit}`;
+
   /** `72.4` → `72.5` */
   const formatWeightValue = (weightKg: number) => formatNumber(getDisplayWeight(weightKg, unit));
 
@@ -76,6 +79,7 @@ export function createNumberFormatter(region: Region, unit: Unit) {
     unit,
     formatNumber,
     formatInputNumber,
+    formatAmount,
     formatWeightValue,
     formatWeight,
     formatExactWeightValue,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
-import { NOTE_LENGTH_RANGE } from '@/domain/limits';
+import { countCharacters, NOTE_LENGTH_RANGE } from '@/domain/limits';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppState } from '@/hooks/useAppState';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -24,13 +24,13 @@ export function useFeedbackForm() {
 
   const tooLongMessage = t('about.feedback.error.tooLong', {
     max: formatNumber(NOTE_LENGTH_RANGE.max),
-    length: formatNumber(draft.trim().length),
+    length: formatNumber(countCharacters(draft.trim())),
   });
   const parsedDraft = z
     .string()
     .trim()
     .min(1, t('about.feedback.error.empty'))
-    .max(NOTE_LENGTH_RANGE.max, tooLongMessage)
+    .refine((text) => countCharacters(text) <= NOTE_LENGTH_RANGE.max, tooLongMessage)
     .safeParse(draft);
 
   function changeDraft(feedbackDraft: string) {

@@ -126,7 +126,7 @@ describe('feedback', () => {
 
   it.each([
     ['Write a message first', ' \n'],
-    ['Shorten your message to 2,000 characters. It has 2,001.', 'x'.repeat(2001)],
+    ['Shorten your message to 2,000 characters. It has 2,001.', '💪'.repeat(2001)],
   ])('refuses an invalid draft with "%s"', async (expectedError, text) => {
     const messages = await submitFeedback(text);
 

@@ -34,6 +34,7 @@ export function SettingsScreen() {
           </ListCard>
         </Section>
         <RestTimerSection />
+        <RestAlertsSection />
         <Section title={t('settings.section.data')}>
           <ListCard>
             <BackupRow />
@@ -45,7 +46,6 @@ export function SettingsScreen() {
             <ExportCsvRow />
           </ListCard>
         </Section>
-        <RestAlertsSection />
         <Section title={t('settings.section.app')}>
           <ListCard>
             <AppearanceRow />

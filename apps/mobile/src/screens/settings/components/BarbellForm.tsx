@@ -16,7 +16,7 @@ type BarbellFormProps = { initialBarbell: Barbell; onSave: (barbell: Barbell) =>
 
 export function BarbellForm({ initialBarbell, onSave }: BarbellFormProps) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatNumber, formatAmount } = useFormatter();
   const { unit } = initialBarbell;
   const rule = { ...BAR_WEIGHT_RANGE, isInteger: false };
   const field = useNumberField(initialBarbell.barWeight, rule, unit);
@@ -25,7 +25,6 @@ export function BarbellForm({ initialBarbell, onSave }: BarbellFormProps) {
   const offeredSizes = [...new Set([...PLATE_SIZES[unit], ...initialBarbell.plateSizes])];
   const hasPlates = plateSizes.length > 0;
   const step = FIELD_STEP_BY_UNIT[unit];
-  const formatAmount = (value: number) => `${formatNumber(value)} ${unit}`;
 
   function togglePlateSize(size: number) {
     setPlateSizes((sizes) =>

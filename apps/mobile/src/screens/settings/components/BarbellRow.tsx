@@ -1,6 +1,4 @@
-import { ListRow, Sheet } from '@trisplit/ui';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeSettings } from '@/application/changeSettings';
 import { BARBELL_SETTING_KEYS, type Barbell } from '@/domain/plates';
@@ -8,37 +6,32 @@ import { useBarbell } from '@/hooks/useBarbell';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOperation } from '@/hooks/useOperation';
 import { BarbellForm } from './BarbellForm';
+import { SheetRow } from './SheetRow';
 
 export function BarbellRow() {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatAmount } = useFormatter();
   const runOperation = useOperation();
   const barbell = useBarbell();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const title = t('settings.barbell.title');
 
-  function saveBarbell({ unit, barWeight, plateSizes }: Barbell) {
+  function saveBarbell({ unit, barWeight, plateSizes }: Barbell): boolean {
     const keys = BARBELL_SETTING_KEYS[unit];
     const changes = { [keys.barWeight]: barWeight, [keys.plateSizes]: plateSizes };
-    if (runOperation(changeSettings, changes)) setIsSheetOpen(false);
+    return runOperation(changeSettings, changes);
   }
 
   return (
-    <>
-      <ListRow
-        icon={Dumbbell}
-        title={title}
-        value={`${formatNumber(barbell.barWeight)} ${barbell.unit}`}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <Sheet
-        isOpen={isSheetOpen}
-        title={title}
-        caption={t('settings.barbell.caption')}
-        onClose={() => setIsSheetOpen(false)}
-      >
-        <BarbellForm initialBarbell={barbell} onSave={saveBarbell} />
-      </Sheet>
-    </>
+    <SheetRow
+      icon={Dumbbell}
+      title={t('settings.barbell.title')}
+      value={formatAmount(barbell.barWeight)}
+      sheetCaption={t('settings.barbell.caption')}
+      renderForm={(closeSheet) => (
+        <BarbellForm
+          initialBarbell={barbell}
+          onSave={(newBarbell) => saveBarbell(newBarbell) && closeSheet()}
+        />
+      )}
+    />
   );
 }

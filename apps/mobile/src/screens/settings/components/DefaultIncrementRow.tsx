@@ -1,6 +1,5 @@
-import { Button, ListRow, Sheet } from '@trisplit/ui';
+import { Button } from '@trisplit/ui';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NumberField } from '@/components/fields/NumberField';
 import { INCREMENT_KG_RANGE } from '@/domain/limits';
@@ -8,6 +7,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useWeightField } from '@/hooks/useWeightField';
 import { useSetting } from '../useSetting';
 import { PresetChips } from './PresetChips';
+import { SheetRow } from './SheetRow';
 
 const PRESETS_BY_UNIT = { kg: [1, 1.25, 2.5, 5], lb: [1, 2.5, 5, 10] };
 /** In the display unit. */
@@ -20,9 +20,8 @@ type DefaultIncrementFormProps = {
 
 function DefaultIncrementForm({ initialIncrementKg, onSave }: DefaultIncrementFormProps) {
   const { t } = useTranslation();
-  const { unit, formatNumber } = useFormatter();
+  const { unit, formatAmount } = useFormatter();
   const field = useWeightField(initialIncrementKg, INCREMENT_KG_RANGE);
-  const formatAmount = (value: number) => `${formatNumber(value)} ${unit}`;
 
   function saveIncrement() {
     const incrementKg = field.validateWeightKg();
@@ -48,28 +47,18 @@ export function DefaultIncrementRow() {
   const { t } = useTranslation();
   const { formatExactWeight } = useFormatter();
   const [incrementKg, saveIncrementKg] = useSetting('defaultIncrementKg');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = () => setIsSheetOpen(false);
-  const title = t('settings.increment.title');
   return (
-    <>
-      <ListRow
-        icon={TrendingUp}
-        title={title}
-        value={formatExactWeight(incrementKg)}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <Sheet
-        isOpen={isSheetOpen}
-        title={title}
-        caption={t('settings.increment.caption')}
-        onClose={closeSheet}
-      >
+    <SheetRow
+      icon={TrendingUp}
+      title={t('settings.increment.title')}
+      value={formatExactWeight(incrementKg)}
+      sheetCaption={t('settings.increment.caption')}
+      renderForm={(closeSheet) => (
         <DefaultIncrementForm
           initialIncrementKg={incrementKg}
           onSave={(newIncrementKg) => saveIncrementKg(newIncrementKg) && closeSheet()}
         />
-      </Sheet>
-    </>
+      )}
+    />
   );
 }

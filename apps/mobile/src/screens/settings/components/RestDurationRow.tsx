@@ -1,7 +1,6 @@
-import { Button, ListRow, Sheet } from '@trisplit/ui';
+import { Button } from '@trisplit/ui';
 import Timer from 'lucide-react-native/icons/timer';
 import Zap from 'lucide-react-native/icons/zap';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NumberField } from '@/components/fields/NumberField';
 import { REST_SEC_RANGE } from '@/domain/limits';
@@ -11,6 +10,7 @@ import { useNumberField } from '@/hooks/useNumberField';
 import { formatClock } from '@/i18n/formatText';
 import { useSetting } from '../useSetting';
 import { PresetChips } from './PresetChips';
+import { SheetRow } from './SheetRow';
 
 const ICONS = { hypertrophy: Timer, power: Zap };
 const SETTING_KEYS = { hypertrophy: 'restHypertrophySec', power: 'restPowerSec' } as const;
@@ -56,29 +56,19 @@ type RestDurationRowProps = { restMode: RestMode };
 export function RestDurationRow({ restMode }: RestDurationRowProps) {
   const { t } = useTranslation();
   const [durationSec, saveDurationSec] = useSetting(SETTING_KEYS[restMode]);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = () => setIsSheetOpen(false);
-  const title = t(`settings.rest.title.${restMode}`);
   return (
-    <>
-      <ListRow
-        icon={ICONS[restMode]}
-        title={title}
-        value={formatClock(durationSec)}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <Sheet
-        isOpen={isSheetOpen}
-        title={title}
-        caption={t(`settings.rest.caption.${restMode}`)}
-        onClose={closeSheet}
-      >
+    <SheetRow
+      icon={ICONS[restMode]}
+      title={t(`settings.rest.title.${restMode}`)}
+      value={formatClock(durationSec)}
+      sheetCaption={t(`settings.rest.caption.${restMode}`)}
+      renderForm={(closeSheet) => (
         <RestDurationForm
           initialDurationSec={durationSec}
           presetsSec={PRESETS_SEC[restMode]}
           onSave={(newDurationSec) => saveDurationSec(newDurationSec) && closeSheet()}
         />
-      </Sheet>
-    </>
+      )}
+    />
   );
 }
