@@ -35,6 +35,14 @@ it('refuses a file over 25 MB without reading it', async () => {
   expect(document.readText).not.toHaveBeenCalled();
 });
 
+it('identifies a backup file by its name', async () => {
+  const document = { name: 'ppl-backup-20270122T180400Z.json', byteCount: 1, readText: jest.fn() };
+
+  await expect(readCsvDocument(context, document)).rejects.toMatchObject({
+    failure: { code: 'backupFile' },
+  });
+});
+
 it('merges the sets of an exercise that returns later in a workout', async () => {
   await importRows([
     { reps: '8' },

@@ -1,3 +1,4 @@
+import { isBackupFileName } from '@/domain/backup/backupFileName';
 import { BYTES_PER_MB } from '@/domain/byteUnits';
 import { CsvError, MAX_CSV_SIZE_MB } from '@/domain/csv/CsvError';
 import { parseCsvFile, type CsvFile } from '@/domain/csv/parseCsvFile';
@@ -12,6 +13,7 @@ export async function readCsvDocument(
   document: PickedDocument,
   onProgress?: (fraction: number) => void,
 ): Promise<CsvDocument> {
+  if (isBackupFileName(document.name)) throw new CsvError({ code: 'backupFile' });
   if (document.byteCount > MAX_CSV_SIZE_MB * BYTES_PER_MB) throw new CsvError({ code: 'tooLarge' });
   const file = await parseCsvFile(await document.readText(), (fraction) => {
     onProgress?.(fraction);

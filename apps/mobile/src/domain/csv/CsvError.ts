@@ -1,7 +1,7 @@
 export const MAX_CSV_SIZE_MB = 25;
 
 type CsvFailure =
-  | { code: 'tooLarge' | 'empty' | 'notUtf8' | 'noRows' }
+  | { code: 'backupFile' | 'tooLarge' | 'empty' | 'notUtf8' | 'noRows' }
   | { code: 'missingColumns'; columnNames: string[] }
   | { code: 'unclosedQuote'; rowNumber: number };
 

@@ -98,7 +98,8 @@ export const backup = {
   error: {
     unreadable: {
       title: UNREADABLE_TITLE,
-      message: 'This file is incomplete or isn’t a Trisplit backup. Nothing changed.',
+      message:
+        'This file is incomplete or isn’t a Trisplit backup. Nothing changed. For a CSV file, use Import workouts.',
     },
     invalidField: {
       title: UNREADABLE_TITLE,

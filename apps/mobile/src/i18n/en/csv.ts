@@ -20,6 +20,7 @@ export const csv = {
     title: 'That file can’t be imported',
     unreadable:
       'It couldn’t be opened. Save a copy on this phone as “CSV UTF-8” and choose that one.',
+    backupFile: 'It’s a Trisplit backup. Open it in Settings, under Backup and restore.',
     tooLarge: 'The file is larger than the limit of {{size}} MB.',
     empty: 'The file is empty. Export your workouts again.',
     notUtf8: 'The file isn’t UTF-8 text. Choose the original export, or save it as “CSV UTF-8”.',

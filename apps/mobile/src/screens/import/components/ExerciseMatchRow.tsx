@@ -22,6 +22,7 @@ export function ExerciseMatchRow({ match, onChoose }: ExerciseMatchRowProps) {
   const outcome = exercise
     ? t('csv.exercises.importedAs', { name: exercise.name })
     : t('csv.exercises.newExercise');
+  const setCountText = t('training.setCount', { count: setCount });
 
   function openPicker() {
     pickExercise({
@@ -52,7 +53,7 @@ export function ExerciseMatchRow({ match, onChoose }: ExerciseMatchRowProps) {
         />
       }
       title={csvExercise.name}
-      caption={`${t('training.setCount', { count: setCount })} · ${outcome}`}
+      caption={exercise?.name === csvExercise.name ? setCountText : `${setCountText} · ${outcome}`}
       onPress={exercise && !isNameTaken ? showOptions : openPicker}
     />
   );
