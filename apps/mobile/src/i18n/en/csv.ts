@@ -63,19 +63,19 @@ export const csv = {
     stay: 'Stay',
   },
   unit: {
-    title: 'Which unit did you log in?',
+    title: 'Which unit are the weights in?',
     message: 'The file doesn’t say. Its heaviest set would be {{exercise}} at {{weight}}.',
   },
   dateOrder: {
     title: 'Which date is {{text}}?',
-    message: 'No date in this file settles the order of day, month and year.',
+    message: 'The dates in this file can be read in more than one way.',
     dayFirst: 'Day first',
     monthFirst: 'Month first',
     yearFirst: 'Year first',
   },
   days: {
     title: 'Choose a day',
-    hint: 'Neither the name nor the exercises of these workouts decide their day.',
+    hint: 'These workouts aren’t clearly Push, Pull or Legs.',
     tie: 'Equal parts {{days}}',
     noMajority: 'Mixed or other exercises',
   },
