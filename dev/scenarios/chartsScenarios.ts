@@ -1,6 +1,14 @@
 import { addFinishedSession, BENCH_PRESS, buildSets } from '@test/builders';
 import moment from 'moment';
+import type { AppContext } from '@/application/AppContext';
+import { runTransaction } from '@/application/runTransaction';
+import { getCatalogExerciseId } from '@/data/catalog/catalog';
+import { insertFinishedSessions, type FinishedSessionDraft } from '@/data/insertFinishedSessions';
+import { getLocalDate } from '@/domain/localDate';
+import { createLiftSimulation } from './createLiftSimulation';
+import { createRandom } from './createRandom';
 import type { Scenario, Scenarios } from './Scenario';
+import { listDailyStartTimes } from './startTimes';
 
 type WeeklyScenarioOptions = {
   slug?: string;
@@ -29,6 +37,25 @@ function createWeeklyScenario({
     );
 }
 
+/** Stores 3,000 daily sessions of one exercise. */
+function loadLongHistory(context: AppContext): void {
+  const { database, services } = context;
+  const exerciseId = getCatalogExerciseId(BENCH_PRESS);
+  const { performSets } = createLiftSimulation(55, 2.5, createRandom(2027));
+  const drafts = listDailyStartTimes(services.getCurrentTime(), 3000).map(
+    (startedAt): FinishedSessionDraft => ({
+      day: 'push',
+      startedAt,
+      localDate: getLocalDate(startedAt),
+      durationSec: null,
+      note: '',
+      sourceFileId: null,
+      exercises: [{ exerciseId, sets: performSets() }],
+    }),
+  );
+  runTransaction(context, () => insertFinishedSessions(database, drafts, services.createId));
+}
+
 const RISING_REPS = [5, 6, 6, 7, 8, 7, 9, 10];
 
 export const CHARTS_SCENARIOS: Scenarios = {
@@ -42,6 +69,7 @@ export const CHARTS_SCENARIOS: Scenarios = {
     sets: RISING_REPS.map((reps) => [102.5, reps]),
     lastSessionAgeDays: 400,
   }),
+  'chart-long-history': loadLongHistory,
   'chart-bodyweight': createWeeklyScenario({
     slug: 'push-up',
     sets: RISING_REPS.map((reps) => [0, reps * 2]),

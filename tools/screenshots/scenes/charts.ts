@@ -68,9 +68,9 @@ export const CHARTS_SCENES: Scenes = {
     expectedText: '8 workouts so far',
   },
   'charts-long-history': {
-    scenario: 'daily-9000',
+    scenario: 'chart-long-history',
     prepare: (page) => openChart(page, 'Exercise', 'All'),
-    expectedText: 'workouts so far',
+    expectedText: '3,000 workouts so far',
   },
   'charts-empty': { scenario: 'empty', prepare: openChart, expectedText: EMPTY_TITLE },
   'charts-empty-range': {
