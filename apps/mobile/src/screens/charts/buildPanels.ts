@@ -14,8 +14,8 @@ import type { ChartPanel, ChartSeries } from './chartPanel';
 const convertToMinutes = (durationSec: number) => Math.round(durationSec / 60);
 
 /**
- * An external load has one panel with the top set and the estimated 1RM. The other load types chart
- * best reps instead of the 1RM, in a panel of their own, and their weight only when a set had one.
+ * An external load with a weight has one panel, with the top set and the estimated 1RM. Otherwise a
+ * panel of best reps replaces the 1RM. Added weight and assistance are omitted when always 0.
  */
 export function buildExercisePanels(
   points: ExercisePoint[],
@@ -26,11 +26,21 @@ export function buildExercisePanels(
   const weightSeries: ChartSeries = {
     label: i18n.t(`charts.series.topSet.${loadType}`),
     unit,
-    color: 'accent-text',
+    color: hasWeight ? 'accent-text' : 'muted',
     values: points.map(({ topSet }) => getDisplayWeight(topSet.weightKg, unit)),
+  };
+  const repsSeries: ChartSeries = {
+    label: i18n.t('charts.series.bestReps'),
+    color: hasWeight ? 'muted' : 'accent-text',
+    values: points.map((point) => point.bestReps),
   };
 
   if (loadType === 'external') {
+    if (!hasWeight)
+      return [
+        { series: weightSeries, note: i18n.t('charts.noWeightLogged') },
+        { series: repsSeries },
+      ];
     const oneRepMaxSeries: ChartSeries = {
       label: i18n.t('charts.series.oneRepMax'),
       unit,
@@ -39,15 +49,9 @@ export function buildExercisePanels(
         bestOneRepMaxKg === null ? null : getDisplayWeight(bestOneRepMaxKg, unit),
       ),
     };
-    const note = hasWeight ? undefined : i18n.t('charts.noWeightLogged');
-    return [{ series: weightSeries, dashedSeries: oneRepMaxSeries, note }];
+    return [{ series: weightSeries, dashedSeries: oneRepMaxSeries }];
   }
 
-  const repsSeries: ChartSeries = {
-    label: i18n.t('charts.series.bestReps'),
-    color: hasWeight ? 'muted' : 'accent-text',
-    values: points.map((point) => point.bestReps),
-  };
   if (!hasWeight) return [{ series: repsSeries }];
   const note = loadType === 'assisted' ? i18n.t('charts.lessIsProgress') : undefined;
   return [{ series: weightSeries, note }, { series: repsSeries }];

@@ -1,6 +1,6 @@
 import { readExerciseSetCounts } from '@/data/chartQueries';
 import type { Database } from '@/data/database';
-import { readRecentSessions } from '@/data/dayStatistics';
+import { findLatestSessionDate } from '@/data/sessionsByDate';
 import { sumBy } from '@/domain/collections';
 import { getWeekDates } from '@/domain/localDate';
 import type { LocalDate } from '@/domain/model';
@@ -17,7 +17,7 @@ export function readMuscleWeek(
   database: Database,
   { selectedDate, today, firstWeekday }: MuscleWeekOptions,
 ) {
-  const latestDate = readRecentSessions(database).at(-1)?.localDate;
+  const latestDate = findLatestSessionDate(database);
   const date = selectedDate ?? latestDate ?? today;
   const weekDates = getWeekDates(date, firstWeekday);
   const startDate = weekDates[0] ?? date;

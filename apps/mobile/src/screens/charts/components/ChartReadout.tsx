@@ -71,7 +71,7 @@ export function ChartReadout({ panels, point, description }: ChartReadoutProps) 
         )}
       </View>
       <View className={twJoin('min-w-18 flex-row gap-0.5', !isNarrowScreen && 'justify-end')}>
-        <Text variant="caption" color="muted" className="text-right">
+        <Text variant="captionStrong" className="text-right">
           {formatDate(localDate, 'dayMonth')}
           {needsYear(localDate) && (isNarrowScreen ? ' ' : '\n') + formatDate(localDate, 'year')}
         </Text>

@@ -10,20 +10,21 @@ import { StatisticCard } from './StatisticCard';
 
 type DayStatisticsProps = { points: DayPoint[] };
 
-/** The change in volume and the best volume of `points`. */
+/** The change in volume and the best volume among the `points` that have a volume. */
 export function DayStatistics({ points }: DayStatisticsProps) {
   const { t } = useTranslation();
   const { unit, formatWeightValue } = useFormatter();
   const { formatShortRelativeDate } = useShortDate();
+  const volumePoints = points.filter(({ volumeKg }) => volumeKg > 0);
   // Reversed, so that the earliest of equal volumes is the best, as for the best set.
-  const bestPoint = findMaxBy([...points].reverse(), (point) => point.volumeKg);
+  const bestPoint = findMaxBy([...volumePoints].reverse(), (point) => point.volumeKg);
   if (!bestPoint) return null;
 
   return (
     <View className="flex-row flex-wrap gap-2.5">
       <ChangeCard
         title={t('charts.statistic.change')}
-        points={points}
+        points={volumePoints}
         getValue={({ volumeKg }) => getDisplayWeight(volumeKg, unit)}
         getUnit={() => unit}
       />

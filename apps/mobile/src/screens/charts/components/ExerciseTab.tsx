@@ -38,7 +38,7 @@ export function ExerciseTab({ chart, onChange }: ExerciseTabProps) {
         }
       >
         <ExerciseThumbnail exercise={exercise} size={48} />
-        <Text variant="heading" className="flex-1">
+        <Text variant="heading" className="flex-1" numberOfLines={2}>
           {name}
         </Text>
         <Icon icon={ChevronsUpDown} color="muted" />

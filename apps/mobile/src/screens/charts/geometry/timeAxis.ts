@@ -1,12 +1,18 @@
 import moment from 'moment';
 import { groupBy } from '@/domain/collections';
-import { addDays, addMonths, countDaysBetween } from '@/domain/localDate';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  getMonthStart,
+  MONTHS_PER_YEAR,
+} from '@/domain/localDate';
 import type { LocalDate } from '@/domain/model';
 
 const MS_PER_DAY = 86_400_000;
 const DAYS_PER_UNIT = { day: 1, month: 30 };
 
-/** In ascending order. `labelWidth` is the room that a label needs at the largest text size. */
+/** In ascending order. `labelWidth` is the width that a label needs at the largest text size. */
 const TICK_INTERVALS = (
   [
     { unit: 'day', unitCounts: [1, 2, 3, 7, 14], dateStyle: 'dayMonth', labelWidth: 50 },
@@ -38,9 +44,8 @@ function listTickDates(startDate: LocalDate, endDate: LocalDate, interval: TickI
   const { unit, unitCount } = interval;
   const addUnits = unit === 'day' ? addDays : addMonths;
   const start = moment.utc(startDate);
-  const monthOffset = ((start.year() % 100) * 12 + start.month()) % unitCount;
-  const monthStartDate = addDays(startDate, 1 - start.date());
-  const originDate = unit === 'day' ? startDate : addMonths(monthStartDate, -monthOffset);
+  const monthOffset = ((start.year() % 100) * MONTHS_PER_YEAR + start.month()) % unitCount;
+  const originDate = unit === 'day' ? startDate : addMonths(getMonthStart(startDate), -monthOffset);
 
   const dates: LocalDate[] = [];
   for (let date = originDate; date <= endDate; date = addUnits(date, unitCount)) {
