@@ -9,6 +9,11 @@ export const about = {
       title: 'Drive backups',
       caption: 'Only when you ask for one. They go to a hidden folder in your own Google Drive.',
     },
+    systemBackup: {
+      title: 'Your phone’s own backup',
+      caption:
+        'If iCloud or Google backup is on for this phone, it can include your Trisplit data.',
+    },
     drawings: {
       title: 'Requests for drawings',
       caption:

@@ -4,6 +4,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ImageDown from 'lucide-react-native/icons/image-down';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Share from 'lucide-react-native/icons/share';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BackHeader } from '@/components/BackHeader';
@@ -16,6 +17,7 @@ const BRAND_MARK_STYLE = { width: 96, height: 96, margin: -12 };
 
 const PRIVACY_TOPICS = [
   { key: 'backups', icon: CloudUpload },
+  { key: 'systemBackup', icon: Smartphone },
   { key: 'drawings', icon: ImageDown },
   { key: 'sharing', icon: Share },
 ] as const;
