@@ -11,6 +11,10 @@ import type { Day } from '@/domain/model';
 import { useQuery } from '@/hooks/useQuery';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useSlotActions } from '../useSlotActions';
+import { useThrottle } from '../useThrottle';
+
+/** A swap or removal moves another button under the second tap of a double tap. */
+const ACTION_INTERVAL_MS = 450;
 
 function readAlternatives(database: Database, day: Day, alternativeIds: string[]) {
   const slots = readProgramSlots(database, day);
@@ -29,6 +33,7 @@ export function SlotAlternatives({ slot }: SlotAlternativesProps) {
   const isNarrowScreen = useIsNarrowScreen();
   const alternatives = useQuery(readAlternatives, slot.day, slot.alternativeIds);
   const actions = useSlotActions(slot);
+  const runThrottled = useThrottle(ACTION_INTERVAL_MS);
   const day = t(`training.day.${slot.day}`);
   return (
     <FadeIn className="px-[15px] pb-[15px]">
@@ -61,13 +66,13 @@ export function SlotAlternatives({ slot }: SlotAlternativesProps) {
               variant="ghost"
               aria-label={t('program.alternatives.swap', { exercise: alternative.name })}
               disabled={isInDay}
-              onPress={() => actions.handleSwap(alternative)}
+              onPress={() => runThrottled(() => actions.handleSwap(alternative))}
             />
             <IconButton
               icon={X}
               variant="ghost"
               aria-label={t('program.alternatives.remove', { exercise: alternative.name })}
-              onPress={() => actions.handleRemoveAlternative(alternative)}
+              onPress={() => runThrottled(() => actions.handleRemoveAlternative(alternative))}
             />
           </View>
         ))}
@@ -86,7 +91,7 @@ export function SlotAlternatives({ slot }: SlotAlternativesProps) {
           aria-label={t('program.removeLabel', { exercise: slot.exercise.name, day })}
           variant="danger"
           size="medium"
-          onPress={actions.handleRemoveSlot}
+          onPress={() => runThrottled(actions.handleRemoveSlot)}
         />
       </View>
     </FadeIn>
