@@ -10,7 +10,6 @@ import { readProgramSlots } from '@/data/programSlots';
 import { getNameKey } from '@/domain/exerciseName';
 import { NO_FILTERS } from '@/domain/exerciseSearch';
 import type { Day, Exercise } from '@/domain/model';
-import { useExercisePickerRequest } from '@/hooks/useExercisePicker';
 import { useQuery } from '@/hooks/useQuery';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { CreateExerciseCard } from './components/CreateExerciseCard';
@@ -18,6 +17,7 @@ import { FilterBar } from './components/FilterBar';
 import { NoResults } from './components/NoResults';
 import { PickerRow } from './components/PickerRow';
 import { useExerciseSections, type ExerciseSection } from './useExerciseSections';
+import { useRetainedRequest } from './useRetainedRequest';
 
 /** The number of viewport heights that the list keeps mounted. */
 const WINDOW_SIZE = 5;
@@ -29,7 +29,7 @@ function readDayExerciseIds(database: Database, day: Day | undefined): string[] 
 export function ExercisePickerScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const request = useExercisePickerRequest();
+  const request = useRetainedRequest();
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const query = searchText.trim();
