@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { getNameKey } from './exerciseName';
 import { countCharacters, NAME_LENGTH_RANGE } from './limits';
-import type { Exercise } from './model';
+import type { Equipment, Exercise, LoadType } from './model';
 
 /** The values of the custom exercise form. */
 export type ExerciseDraft = Pick<
@@ -34,6 +34,18 @@ export function parseName(text: string): string {
 export function createExerciseDraft(exercise: Exercise): ExerciseDraft {
   const { id, name, category, muscles, equipment, loadType, photoFileName } = exercise;
   return { id, name, category, muscles, equipment, loadType, photoFileName, newPhotoBase64: null };
+}
+
+type LoadValues = Pick<ExerciseDraft, 'equipment' | 'loadType'>;
+
+function getDefaultLoadType(equipment: Equipment | null): LoadType {
+  return equipment === 'bodyweight' ? 'bodyweight' : 'external';
+}
+
+/** Returns `values` with `equipment`. A default `loadType` becomes the default of `equipment`. */
+export function setEquipment(values: LoadValues, equipment: Equipment | null): LoadValues {
+  const isDefault = values.loadType === getDefaultLoadType(values.equipment);
+  return { equipment, loadType: isDefault ? getDefaultLoadType(equipment) : values.loadType };
 }
 
 /** Validates the name of `draft` against `storedExercises`. A deleted exercise's name is available. */

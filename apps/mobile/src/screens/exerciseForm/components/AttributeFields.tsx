@@ -1,6 +1,6 @@
 import { Card, Chip, OptionList, Section } from '@trisplit/ui';
 import { useTranslation } from 'react-i18next';
-import type { ExerciseDraft } from '@/domain/customExercise';
+import { setEquipment, type ExerciseDraft } from '@/domain/customExercise';
 import { EQUIPMENT_TYPES, LOAD_TYPES, MUSCLES, type Muscle } from '@/domain/model';
 
 const CHIP_CARD_CLASSES = 'flex-row flex-wrap gap-x-2 py-[11px]';
@@ -12,11 +12,9 @@ type AttributeFieldsProps = {
   onChange: (changes: Partial<AttributeValues>) => void;
 };
 
-export function AttributeFields({
-  values: { muscles, equipment, loadType },
-  onChange,
-}: AttributeFieldsProps) {
+export function AttributeFields({ values, onChange }: AttributeFieldsProps) {
   const { t } = useTranslation();
+  const { muscles, equipment, loadType } = values;
 
   function toggleMuscle(muscle: Muscle) {
     const otherMuscles = muscles.filter((selectedMuscle) => selectedMuscle !== muscle);
@@ -44,7 +42,7 @@ export function AttributeFields({
               key={option}
               label={t(`training.equipment.${option}`)}
               isSelected={option === equipment}
-              onPress={() => onChange({ equipment: option === equipment ? null : option })}
+              onPress={() => onChange(setEquipment(values, option === equipment ? null : option))}
             />
           ))}
         </Card>
