@@ -3,7 +3,7 @@ import { CATALOG } from '@/data/catalog/catalog';
 import { createExercise } from './defaults';
 import { createSearchEntry, NO_FILTERS, searchExercises } from './exerciseSearch';
 
-const CUSTOM_NAMES = [...EDGE_CASE_NAMES, 'Schrägbankdrücken'];
+const CUSTOM_NAMES = [...EDGE_CASE_NAMES, 'Schrägbankdrücken', 'OHP'];
 
 const ENTRIES = [...CATALOG, ...CUSTOM_NAMES.map((name) => ({ name }))]
   .map((fields) => createExercise({ ...fields, id: fields.name, createdAt: new Date(0) }))
@@ -42,6 +42,10 @@ it('keeps each exercise in the results while its name is typed', () => {
   );
 
   expect(missedPrefixes).toEqual([]);
+});
+
+it('ranks an equal name above an equal alias', () => {
+  expect(searchNames('ohp').slice(0, 2)).toEqual(['OHP', 'Overhead Press']);
 });
 
 it('treats a percent sign as text', () => {

@@ -49,7 +49,8 @@ function getMatchRank(
     words.map(removePluralSuffix).join('') === terms.join('');
   const hasAllTerms = (words: string[]) => terms.every((term) => matchesWordStart(words, term));
   return [
-    [nameWords, ...aliasWordLists].some(equalsQuery),
+    equalsQuery(nameWords),
+    aliasWordLists.some(equalsQuery),
     hasAllTerms(nameWords),
     aliasWordLists.some(hasAllTerms),
     terms.every((term) => fullText.includes(term) || matchesWordStart(nameWords, term)),
