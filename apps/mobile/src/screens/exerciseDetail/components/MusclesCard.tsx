@@ -2,7 +2,8 @@ import { Button, Card, Text, useIsNarrowScreen } from '@trisplit/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BodyMap, type MuscleIntensities } from '@/components/exercise/BodyMap';
-import type { Exercise, Muscle } from '@/domain/model';
+import type { Exercise } from '@/domain/model';
+import { formatMuscles } from '@/i18n/formatMuscles';
 import { capitalizeText } from '@/i18n/formatText';
 import { useEditExercise } from '../useEditExercise';
 
@@ -21,9 +22,6 @@ export function MusclesCard({ exercise }: MusclesCardProps) {
   const intensities: MuscleIntensities = {};
   for (const muscle of secondaryMuscles) intensities[muscle] = SECONDARY_INTENSITY;
   for (const muscle of muscles) intensities[muscle] = 1;
-
-  const formatMuscles = (list: Muscle[]) =>
-    list.map((muscle) => t(`training.muscle.${muscle}`).toLowerCase()).join(', ');
 
   return (
     <Card className="flex-row items-center gap-3 py-1">
