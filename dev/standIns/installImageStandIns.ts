@@ -12,6 +12,7 @@ const SAMPLE_DRAWING = `<svg xmlns="http://www.w3.org/2000/svg" width="512" heig
   <circle cx="256" cy="145" r="28"/>
   <path d="M176 80l6 66 34 48h80l34-48 6-66M216 194l14 112h52l14-112"/>
   <path d="M230 306l-16 86-4 86h-24M282 306l16 86 4 86h24"/>
+  <text x="330" y="400" fill="white" stroke="none" font-family="sans-serif" font-size="44">Sample</text>
 </svg>`;
 
 /** Serves one sample drawing for every remote image, so that the preview makes no outside request. */
