@@ -4,6 +4,7 @@ import type { Scenes } from '../Scene';
 
 const START_PUSH = /^Start Push/;
 const BENCH_PRESS = /^Bench Press/;
+const MACHINE_PRESS = /^Machine Chest Press/;
 const LONGEST_NAME = /^Single-Arm Half-Kneeling/;
 const NEXT_PICTURE = /^Next picture/;
 const PAGE_MOUNT_DURATION_MS = 500;
@@ -41,6 +42,16 @@ export const EXERCISE_DETAIL_SCENES: Scenes = {
   'exercise-detail-sets': {
     prepare: (page) => openTab(page, 'Sets & reps'),
     expectedText: 'Min reps',
+  },
+  'exercise-detail-today-only': {
+    async prepare(page) {
+      await openBenchPress(page, 'Swap');
+      await pressControl(page, 'radio', 'Today only');
+      await pressButtons(page, MACHINE_PRESS, MACHINE_PRESS);
+      await pressControl(page, 'tab', 'Sets & reps');
+      await page.mouse.wheel(0, 2000);
+    },
+    expectedText: 'this workout only',
   },
   'exercise-detail-sets-error': {
     async prepare(page) {

@@ -26,7 +26,7 @@ export const exerciseDetail = {
     secondaryMuscles: 'Also {{muscles}}',
     noMuscles: 'None chosen',
     addMuscles: 'Add muscles',
-    noSteps: 'Your own exercise, so it has no written steps.',
+    noSteps: 'No steps. Keep your own cues in a note.',
   },
   prescription: {
     sets: 'Sets',

@@ -1,4 +1,4 @@
-import { Card, ListCard, Text } from '@trisplit/ui';
+import { ListCard, Section, Text } from '@trisplit/ui';
 import { useTranslation } from 'react-i18next';
 import { changeSlot } from '@/application/program/changeSlot';
 import { changePrescriptionForToday } from '@/application/session/todayOnlyOperations';
@@ -64,13 +64,12 @@ export function PrescriptionTab({ exercise, plan }: PrescriptionTabProps) {
           onSave={(incrementKg) => savePrescription({ incrementKg })}
         />
       </ListCard>
-      <Card className="gap-2.5">
-        <Text variant="label">{t('rest.mode')}</Text>
+      <Section title={t('rest.mode')}>
         <RestModeControl
           value={values.restMode}
           onChange={(restMode) => savePrescription({ restMode })}
         />
-      </Card>
+      </Section>
       <Text variant="caption" color="muted" className="px-1">
         {t(`exerciseDetail.prescription.${getScopeKey(plan)}`, {
           day: t(`training.day.${plan.day}`),
