@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import { getPendingWeightKg } from '@/domain/activeExercise';
 import { groupBy } from '@/domain/collections';
 import type {
   ActiveSession,
@@ -74,6 +75,7 @@ export function findActiveSession(database: Database): ActiveSession | undefined
   if (!session) return undefined;
   const activeExercises = readSessionExerciseDetails(database, session.id).map((detail) => ({
     ...detail,
+    weightKg: getPendingWeightKg(detail),
     previousSets: readPreviousSets(database, detail.exerciseId),
     isLastPlanComplete: isLastPlanComplete(database, detail.exerciseId, session.id),
     records: readSetRecords(database, detail),

@@ -5,7 +5,7 @@ import type {
   SessionExerciseDetail,
   SessionExercisePlan,
 } from './model';
-import { calculateSlotWeightKg } from './weight';
+import { calculateSlotWeightKg, isHigherLoad, isWeightUnset } from './weight';
 
 /** Returns the slot that shares its weight and prescription with `plan`, or null when none does. */
 export function getFollowedSlotId(plan: SessionExercisePlan): string | null {
@@ -17,6 +17,13 @@ export function isDetached({ slotId, isTodayOnly }: SessionExercisePlan): boolea
   return slotId === null && !isTodayOnly;
 }
 
+/** Returns the weight of the pending sets. An exercise that never had one follows its last set. */
+export function getPendingWeightKg(detail: SessionExerciseDetail): number {
+  const { startingWeightKg, weightKg, workingSets, exercise } = detail;
+  if (weightKg > 0 || !isWeightUnset(startingWeightKg, exercise.loadType)) return weightKg;
+  return workingSets.filter((entry) => entry.weightKg > 0).at(-1)?.weightKg ?? 0;
+}
+
 /** Returns the weight at which the exercise of `detail` starts its next session. */
 export function calculateNextWeightKg({
   weightKg,
@@ -24,6 +31,14 @@ export function calculateNextWeightKg({
   exercise,
 }: SessionExerciseDetail): number {
   return calculateSlotWeightKg(weightKg, workingSets, exercise.loadType);
+}
+
+/** Returns whether a logged set has a higher load than both `weightKg` and `startingWeightKg`. */
+export function isNextWeightRaisedBySet(detail: SessionExerciseDetail): boolean {
+  const nextWeightKg = calculateNextWeightKg(detail);
+  return [detail.weightKg, detail.startingWeightKg].every((weightKg) =>
+    isHigherLoad(nextWeightKg, weightKg, detail.exercise.loadType),
+  );
 }
 
 export function findExerciseOfSet(

@@ -10,13 +10,16 @@ import {
 } from '@test/builders';
 import { createTestContext } from '@test/createTestContext';
 import { moveClock } from '@test/testTime';
+import { readKnownWeight } from '@/data/knownWeights';
 import { findSessionDetail } from '@/data/sessionDetails';
 import { countSetChips, findLastLoggedSet } from '@/domain/setChips';
 import { convertFromKg, convertToKg } from '@/domain/weight';
 import { changeSettings } from '../changeSettings';
 import { createAppContext } from '../createAppContext';
+import { swapExercise } from '../program/swapExercise';
 import { discardSession, finishSession, replaceSession, startSession } from './sessionLifecycle';
 import { addPendingSet, correctSetEntry, logSetEntry, removePendingSet } from './setOperations';
+import { swapExerciseForToday } from './todayOnlyOperations';
 import { changeWeight, stepWeight } from './weightOperations';
 
 async function startPush(weightKg = 100) {
@@ -234,6 +237,70 @@ describe('weights', () => {
     logNextSet(context, { reps: 8, weightKg: 50 });
 
     expect(getActiveExercise(context).weightKg).toBe(50);
+  });
+
+  it('follows the correction of the set that gave the exercise its first weight', async () => {
+    const { context } = await startPush(0);
+    logNextSet(context, { reps: 8, weightKg: 600 });
+
+    correctSetEntry(context, getActiveExercise(context).workingSets[0], { weightKg: 60 });
+
+    expect([getActiveExercise(context).weightKg, getSlot(context).weightKg]).toEqual([60, 60]);
+  });
+});
+
+describe('weights after Discard', () => {
+  const MISTYPED_SET = { reps: 8, weightKg: 600 };
+
+  it.each([60, 0])('returns a slot that only a set raised to %d kg', async (weightKg) => {
+    const { context } = await startPush(weightKg);
+    logNextSet(context, MISTYPED_SET);
+
+    discardSession(context);
+
+    expect(getSlot(context).weightKg).toBe(weightKg);
+  });
+
+  it('keeps a weight step', async () => {
+    const { context, benchPressId } = await startPush(60);
+    stepWeight(context, benchPressId, 1);
+    logNextSet(context, MISTYPED_SET);
+
+    discardSession(context);
+
+    expect(getSlot(context).weightKg).toBe(62.5);
+  });
+
+  it('keeps the starting weight after sets at 100 and 80', async () => {
+    const { context, benchPressId } = await startPush(100);
+    logNextSet(context);
+    changeWeight(context, benchPressId, 80);
+    logNextSet(context);
+
+    discardSession(context);
+
+    expect(getSlot(context).weightKg).toBe(100);
+  });
+
+  it('reverts the slot of an exercise that was swapped out for today', async () => {
+    const { context, benchPressId } = await startPush(60);
+    logNextSet(context, MISTYPED_SET);
+    swapExerciseForToday(context, benchPressId, getSlot(context).alternativeIds[0]);
+
+    discardSession(context);
+
+    expect(getSlot(context).weightKg).toBe(60);
+  });
+
+  it('reverts the known weight of an exercise that left its slot', async () => {
+    const { context } = await startPush(60);
+    const { id, exerciseId, alternativeIds } = getSlot(context);
+    logNextSet(context, MISTYPED_SET);
+    swapExercise(context, id, alternativeIds[0]);
+
+    discardSession(context);
+
+    expect(readKnownWeight(context.database, exerciseId).weightKg).toBe(60);
   });
 });
 

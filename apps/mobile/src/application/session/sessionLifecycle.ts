@@ -15,6 +15,7 @@ import type { AppContext } from '../AppContext';
 import { runTransaction } from '../runTransaction';
 import { addSessionExercise } from './addSessionExercise';
 import { editActiveSession } from './editActiveSession';
+import { revertWeightsRaisedBySets } from './revertWeightsRaisedBySets';
 
 /** The time that becomes `finishedAt`. */
 export type FinishTime = 'now' | 'lastSet';
@@ -74,6 +75,7 @@ function markSessionFinished(
 }
 
 function markSessionDiscarded(database: Database, session: ActiveSession): void {
+  revertWeightsRaisedBySets(database, session);
   updateSession(database, session.id, { ...NO_REST, state: 'discarded' });
   for (const { id } of session.exercises) deleteSessionExercise(database, id);
   recalculateSessionTotals(database, session.id);

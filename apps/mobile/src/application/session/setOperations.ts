@@ -7,7 +7,6 @@ import type { SetEntry, SetValues } from '@/domain/model';
 import { getRestDurationSec, NO_REST } from '@/domain/restTimer';
 import { calculateCompletionTime, isFirstSetLate } from '@/domain/sessionTime';
 import { buildSetChips, countSetChips, findLastLoggedSet } from '@/domain/setChips';
-import { isWeightUnset } from '@/domain/weight';
 import type { AppContext } from '../AppContext';
 import { editActiveExercise } from './editActiveSession';
 
@@ -47,9 +46,6 @@ export function logSetEntry(
       weightKg,
       completedAt: calculateCompletionTime(findLastLoggedSet(session)?.completedAt, now),
     });
-    if (isWeightUnset(activeExercise.weightKg, activeExercise.exercise.loadType)) {
-      updateSessionExercise(database, sessionExerciseId, { weightKg });
-    }
     if (session.workingSetCount === 0 && isFirstSetLate(session.startedAt, now)) {
       updateSession(database, session.id, { startedAt: now, localDate: getLocalDate(now) });
     }
@@ -69,13 +65,9 @@ export function correctSetEntry(
   entry: SetEntryReference,
   changes: Partial<SetValues>,
 ): void {
-  const { database } = context;
-  editActiveExercise(context, entry.sessionExerciseId, ({ id, weightKg, exercise }) => {
-    updateSetEntry(database, entry.id, changes);
-    if (changes.weightKg && isWeightUnset(weightKg, exercise.loadType)) {
-      updateSessionExercise(database, id, { weightKg: changes.weightKg });
-    }
-  });
+  editActiveExercise(context, entry.sessionExerciseId, () =>
+    updateSetEntry(context.database, entry.id, changes),
+  );
 }
 
 /** Deletes a logged set of the active session, and cancels the rest that it started. */
