@@ -23,7 +23,7 @@ function SessionContent({ session }: SessionContentProps) {
         bottomInset={restBarHeight}
         onExpand={expandExercise}
       />
-      <RestBar session={session} onHeightChange={setRestBarHeight} />
+      <RestBar session={session} height={restBarHeight} onHeightChange={setRestBarHeight} />
     </>
   );
 }
