@@ -5,6 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Button, type ButtonVariant } from '../controls/Button';
 import { FadeIn } from '../display/FadeIn';
 import { Text } from '../display/Text';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { useModalRegistration } from './modalCount';
 
 const MAX_HEIGHT_FRACTION = 0.75;
@@ -71,6 +72,7 @@ export function DialogHost() {
                     key={label}
                     label={label}
                     variant={variant}
+                    className="px-3"
                     onPress={() => {
                       closeDialog();
                       onPress?.();
@@ -81,6 +83,7 @@ export function DialogHost() {
             </ScrollView>
           </Dialog.Content>
         </FadeIn>
+        <DoubleTapGuard />
       </Dialog.Portal>
     </Dialog>
   );
