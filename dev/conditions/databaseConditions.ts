@@ -2,6 +2,18 @@ import { DATABASE_VERSION, NewerDatabaseError } from '@/data/migrateDatabase';
 import type { Conditions } from './Conditions';
 
 export const DATABASE_CONDITIONS: Conditions = {
+  'database-corrupt'({ connection }) {
+    const error = new Error('database disk image is malformed');
+    // Home runs this aggregate while it renders, so the error reaches the error boundary.
+    connection.onExecute = (source) => {
+      if (source.includes('avg(')) throw error;
+    };
+    // React logs each error that a boundary catches, and a console error fails a scene.
+    const logError = console.error;
+    console.error = (...args: unknown[]) => {
+      if (!args.includes(error)) logError(...args);
+    };
+  },
   'database-newer'(services) {
     services.openSqlConnection = () => {
       throw new NewerDatabaseError(DATABASE_VERSION + 1);

@@ -10,6 +10,7 @@ export const HOME_SCENES: Scenes = {
   'home-first-launch': { scenario: 'empty', expectedText: 'Your unit and schedule' },
   'home-next-up': { expectedText: 'Next up' },
   'home-rest-day': { scenario: 'rest-day', expectedText: 'Rest day' },
+  'home-menu': { prepare: (page) => pressButtons(page, 'Menu'), expectedText: /^Menu$/ },
   'home-active-session': { prepare: minimizeStartedSession, expectedText: 'Resume Push' },
   'home-start-conflict': {
     async prepare(page) {

@@ -11,4 +11,9 @@ export const LAUNCH_SCENES: Scenes = {
     condition: 'database-newer',
     expectedText: 'Update Trisplit',
   },
+  'launch-crash': {
+    scenario: 'empty',
+    condition: 'database-corrupt',
+    expectedText: 'Something went wrong',
+  },
 };
