@@ -1,5 +1,6 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useIsModalOpen, useToast } from '@trisplit/ui';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -37,7 +38,11 @@ export function RestAlerts({ navigation }: RestAlertsProps) {
     if (routeName && ROUTES_WITH_REST_BAR.includes(routeName) && !isModalOpen) {
       AccessibilityInfo.announceForAccessibility(message);
     } else {
-      showToast({ message, action: { label: t('rest.openSession'), onPress: openSession } });
+      showToast({
+        message,
+        icon: BellRing,
+        action: { label: t('rest.openSession'), onPress: openSession },
+      });
     }
   });
 

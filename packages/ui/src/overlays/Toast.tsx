@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
@@ -17,6 +18,8 @@ const BOTTOM_OFFSET = 72;
 
 type ToastOptions = {
   message: string;
+  /** Replaces the check mark of a toast that is not an error. */
+  icon?: LucideIcon;
   isError?: boolean;
   action?: { label: string; onPress: () => void };
 };
@@ -25,7 +28,8 @@ const ShowToastContext = createContext<((options: ToastOptions) => void) | null>
 
 type ToastProps = { options: ToastOptions; onHide: () => void };
 
-function Toast({ options: { message, isError = false, action }, onHide }: ToastProps) {
+function Toast({ options, onHide }: ToastProps) {
+  const { message, icon = CircleCheck, isError = false, action } = options;
   const keyboardHeight = useKeyboardState((state) => state.height);
   const bottom = Math.max(keyboardHeight, useSafeAreaInsets().bottom) + BOTTOM_OFFSET;
   return (
@@ -35,10 +39,7 @@ function Toast({ options: { message, isError = false, action }, onHide }: ToastP
       style={{ bottom, pointerEvents: action ? 'auto' : 'none' }}
     >
       <InverseCard className="min-h-14 flex-row items-center gap-2.5 border-white/25 py-1.5 pr-1.5 pl-4">
-        <Icon
-          icon={isError ? CircleAlert : CircleCheck}
-          color={isError ? 'danger' : 'accent-text'}
-        />
+        <Icon icon={isError ? CircleAlert : icon} color={isError ? 'danger' : 'accent-text'} />
         <Text variant="label" className="flex-1 py-1 pr-2.5" numberOfLines={4}>
           {message}
         </Text>

@@ -1,4 +1,4 @@
-import { Badge, Icon, Pressable, Text } from '@trisplit/ui';
+import { Badge, Icon, Pressable, Text, useIsNarrowScreen } from '@trisplit/ui';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,24 +19,25 @@ type ExpandedExerciseHeaderProps = { activeExercise: ActiveExercise };
 export function ExpandedExerciseHeader({ activeExercise }: ExpandedExerciseHeaderProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const load = useBarLoad(activeExercise);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { id, exercise, isTodayOnly, previousSets, weightKg } = activeExercise;
   const openDetails = () => navigation.navigate('ExerciseDetail', { source: 'session', id });
 
   return (
-    <View className="flex-row items-start gap-3">
+    <View className="flex-row gap-3">
       <Pressable
         aria-label={t('session.showDetails', { exercise: exercise.name })}
         onPress={openDetails}
       >
-        <ExerciseThumbnail exercise={exercise} size={72} />
+        <ExerciseThumbnail exercise={exercise} size={isNarrowScreen ? 56 : 72} />
       </Pressable>
       {/* The touch area of the plate line fills the gap below the header. */}
       <View className={twJoin('flex-1', load && '-mb-3')}>
         <Pressable
           accessibilityHint={t('session.showDetailsHint')}
-          className={twJoin('flex-row items-center gap-3', load ? 'pt-0.5' : 'min-h-[72px]')}
+          className={twJoin('flex-row items-center gap-3', load ? 'pt-0.5' : 'grow')}
           onPress={openDetails}
         >
           <View className="flex-1 gap-0.5">

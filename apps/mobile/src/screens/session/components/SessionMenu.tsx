@@ -53,7 +53,7 @@ export function SessionMenu({ session, expandedExercise, onDiscard }: SessionMen
   }
 
   function buildExerciseItems(activeExercise: ActiveExercise): MenuItem[] {
-    const { id, exercise, slotId, workingSets } = activeExercise;
+    const { id, exercise, slotId, weightKg, workingSets } = activeExercise;
     const items: MenuItem[] = [
       {
         icon: Plus,
@@ -62,7 +62,7 @@ export function SessionMenu({ session, expandedExercise, onDiscard }: SessionMen
         onPress: () => runOperation(addPendingSet, id),
       },
     ];
-    if (exercise.loadType === 'external') {
+    if (exercise.loadType === 'external' && weightKg > 0) {
       items.push({
         icon: Flame,
         title: t('guidance.warmup.title'),

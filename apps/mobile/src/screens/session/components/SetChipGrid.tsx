@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 import { logSetEntry } from '@/application/session/setOperations';
-import type { ActiveExercise, SetEntry } from '@/domain/model';
+import type { ActiveExercise, SetEntry, SetValues } from '@/domain/model';
 import { buildSetChips, type SetChip } from '@/domain/setChips';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useOperation } from '@/hooks/useOperation';
@@ -29,13 +29,15 @@ export function SetChipGrid({ activeExercise }: SetChipGridProps) {
     return Math.abs(ageMs) < DOUBLE_TAP_INTERVAL_MS;
   }
 
+  function logSet(setIndex: number, values?: SetValues): boolean {
+    const isLogged = runOperation(logSetEntry, activeExercise.id, setIndex, values);
+    if (isLogged) services.haptics.playImpact();
+    return isLogged;
+  }
+
   function handlePress(chip: SetChip) {
-    if (!chip.entry) {
-      if (runOperation(logSetEntry, activeExercise.id, chip.setIndex))
-        services.haptics.playImpact();
-    } else if (!wasJustLogged(chip.entry)) {
-      setEditedChip(chip);
-    }
+    if (!chip.entry) logSet(chip.setIndex);
+    else if (!wasJustLogged(chip.entry)) setEditedChip(chip);
   }
 
   return (
@@ -60,6 +62,7 @@ export function SetChipGrid({ activeExercise }: SetChipGridProps) {
       <SetSheet
         activeExercise={activeExercise}
         chip={editedChip}
+        onLog={logSet}
         onClose={() => setEditedChip(null)}
       />
     </View>

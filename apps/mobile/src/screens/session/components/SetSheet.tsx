@@ -2,7 +2,6 @@ import { Sheet } from '@trisplit/ui';
 import { useTranslation } from 'react-i18next';
 import {
   correctSetEntry,
-  logSetEntry,
   removePendingSet,
   unlogSetEntry,
 } from '@/application/session/setOperations';
@@ -17,19 +16,19 @@ type SetSheetProps = {
   activeExercise: ActiveExercise;
   /** The edited chip; null closes the sheet. */
   chip: SetChip | null;
+  /** Returns whether the set was logged. */
+  onLog: (setIndex: number, values: SetValues) => boolean;
   onClose: () => void;
 };
 
-export function SetSheet({ activeExercise, chip, onClose }: SetSheetProps) {
+export function SetSheet({ activeExercise, chip, onLog, onClose }: SetSheetProps) {
   const { t } = useTranslation();
   const runOperation = useOperation();
   const incrementKg = useAppState((state) => getIncrementKg(activeExercise, state.settings));
   const { id, exercise, addedSetCount } = activeExercise;
 
   function saveSet({ entry, setIndex }: SetChip, values: SetValues) {
-    const isSaved = entry
-      ? runOperation(correctSetEntry, entry, values)
-      : runOperation(logSetEntry, id, setIndex, values);
+    const isSaved = entry ? runOperation(correctSetEntry, entry, values) : onLog(setIndex, values);
     if (isSaved) onClose();
   }
 

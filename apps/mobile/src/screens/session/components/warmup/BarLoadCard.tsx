@@ -9,7 +9,6 @@ import { isExactLoad } from '@/domain/plates';
 import { useBarbell } from '@/hooks/useBarbell';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOperation } from '@/hooks/useOperation';
-import { capitalizeText } from '@/i18n/formatText';
 import { useBarLoad } from '../../useBarLoad';
 import { BarDrawing } from './BarDrawing';
 
@@ -36,8 +35,8 @@ export function BarLoadCard({ activeExercise }: BarLoadCardProps) {
         <View accessible role="img" aria-label={t('guidance.plates.drawing', { plates })}>
           <BarDrawing plates={load.plates} />
         </View>
-        <Text variant="subtitle" className="px-4 pt-3 text-center">
-          {capitalizeText(plates)}
+        <Text variant="heading" className="px-4 pt-3 text-center">
+          {t('guidance.plates.perSide', { plates })}
         </Text>
         <Text variant="caption" color="muted" className="px-4 text-center">
           {t('guidance.plates.total', { weight, bar: `${formatNumber(barWeight)} ${unit}` })}

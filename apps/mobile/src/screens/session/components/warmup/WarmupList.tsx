@@ -8,7 +8,7 @@ import type { ActiveExercise } from '@/domain/model';
 import { findNearestLoad, isBarbellExercise } from '@/domain/plates';
 import type { SetChip } from '@/domain/setChips';
 import { buildWarmupSets, mergeWarmupSets } from '@/domain/warmup';
-import { getIncrementKg, isWeightUnset } from '@/domain/weight';
+import { getIncrementKg } from '@/domain/weight';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppState } from '@/hooks/useAppState';
 import { useBarbell } from '@/hooks/useBarbell';
@@ -65,12 +65,11 @@ export function WarmupList({ activeExercise }: WarmupListProps) {
   const chips = mergeWarmupSets(buildWarmupSets(weightKg, loadingRule), warmupSets);
 
   if (chips.length === 0) {
-    const cause = isWeightUnset(weightKg, exercise.loadType) ? 'unset' : 'light';
     return (
       <EmptyState
         icon={Flame}
-        title={t(`guidance.warmup.${cause}Title`)}
-        message={t(`guidance.warmup.${cause}Message`)}
+        title={t('guidance.warmup.emptyTitle')}
+        message={t('guidance.warmup.emptyMessage')}
       />
     );
   }

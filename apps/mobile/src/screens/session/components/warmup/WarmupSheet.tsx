@@ -14,7 +14,7 @@ export function WarmupSheet({ activeExercise, ...props }: WarmupSheetProps) {
   const { exercise, weightKg } = activeExercise;
   const caption = t('guidance.warmup.caption', { weight: formatWeight(weightKg) });
   return (
-    <Sheet title={exercise.name} caption={weightKg > 0 ? caption : undefined} {...props}>
+    <Sheet title={exercise.name} caption={caption} {...props}>
       <BarLoadCard activeExercise={activeExercise} />
       <WarmupList activeExercise={activeExercise} />
     </Sheet>
