@@ -13,7 +13,7 @@ export const LEGS_EXERCISES: CatalogEntry[] = [
     instructionSteps: [
       'Rest the bar on your upper back and stand shoulder-width apart, toes slightly out.',
       'Take a breath and brace.',
-      'Sit down between your heels until your thighs are at least level, knees over your toes.',
+      'Squat until your hips are at or below your knees, knees in line with your toes.',
       'Drive through your whole foot to stand up.',
     ],
     remoteImagePaths: ['squat/frame-1.png', 'squat/frame-3.png'],

@@ -205,7 +205,7 @@ export const PUSH_EXERCISES: CatalogEntry[] = [
     secondaryMuscles: ['frontDelts', 'triceps', 'abs'],
     aliases: ['Press-Up'],
     instructionSteps: [
-      'Put your hands just wider than your shoulders and stand on your toes.',
+      'Put your hands on the floor, just wider than your shoulders, and step your feet back.',
       'Brace so that your body is straight from head to heels.',
       'Lower your chest almost to the floor, elbows angled back.',
       'Push the floor away until your arms are straight.',
