@@ -44,9 +44,10 @@ export const session = {
       'A workout needs at least one logged set. Tap a set to log it, or discard this workout.',
     incompleteTitle_one: 'Finish with {{count}} set left?',
     incompleteTitle_other: 'Finish with {{count}} sets left?',
-    incompleteMessage_one: 'Your {{count}} logged set is saved. Sets you didn’t log are left out.',
+    incompleteMessage_one:
+      'Your {{count}} logged set will be saved. Sets you didn’t log are left out.',
     incompleteMessage_other:
-      'Your {{count}} logged sets are saved. Sets you didn’t log are left out.',
+      'Your {{count}} logged sets will be saved. Sets you didn’t log are left out.',
     lateTitle: 'End at your last set?',
     lateMessage: 'Your last set was {{date}} at {{time}}. Sets you didn’t log are left out.',
     atLastSet: 'Finish workout at last set ({{duration}})',
