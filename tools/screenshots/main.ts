@@ -2,8 +2,8 @@
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { withPreview, type Preview } from '../browser/withPreview';
+import { SCENES } from './allScenes';
 import { captureScene, OUTPUT_DIRECTORY } from './captureScene';
-import * as sceneGroups from './scenes';
 
 const CONCURRENT_PAGE_COUNT = Math.min(availableParallelism(), 4);
 
@@ -12,9 +12,9 @@ const { values, positionals: prefixes } = parseArgs({
   options: { scale: { type: 'string', default: '1' } },
 });
 
-const scenes = Object.values(sceneGroups)
-  .flatMap((group) => Object.entries(group))
-  .filter(([name]) => prefixes.length === 0 || prefixes.some((prefix) => name.startsWith(prefix)));
+const scenes = Object.entries(SCENES).filter(
+  ([name]) => prefixes.length === 0 || prefixes.some((prefix) => name.startsWith(prefix)),
+);
 if (scenes.length === 0)
   throw new Error(`No scene name starts with any of: ${prefixes.join(', ')}`);
 

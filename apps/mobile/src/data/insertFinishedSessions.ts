@@ -1,6 +1,5 @@
-import moment from 'moment';
-import { sumBy } from '@/domain/collections';
 import { DEFAULT_PRESCRIPTION } from '@/domain/defaults';
+import { calculateFinishTime } from '@/domain/finishedSession';
 import type { Session, SessionExercise, SetEntry } from '@/domain/model';
 import { NO_REST } from '@/domain/restTimer';
 import { calculateSessionTotals, deriveSessionExerciseFields } from '@/domain/totals';
@@ -19,28 +18,12 @@ export type FinishedSessionDraft = Pick<
   exercises: { exerciseId: string; sets: SetDraft[] }[];
 };
 
-/**
- * Returns a function that hands out `count` new ids in ascending order. Rows with ascending ids
- * fill each index page once, so a large insert does not outgrow SQLite's page cache.
- */
-function createIdSequence(count: number, createId: () => string): () => string {
-  const ids = Array.from({ length: count }, () => createId())
-    .sort()
-    .reverse();
-  return () => ids.pop() ?? createId();
-}
-
-const countRows = ({ exercises }: FinishedSessionDraft) =>
-  1 + sumBy(exercises, ({ sets }) => 1 + sets.length);
-
 /** Inserts `drafts` as finished sessions with their totals. Call it inside a transaction. */
 export function insertFinishedSessions(
   database: Database,
   drafts: Iterable<FinishedSessionDraft>,
   createId: () => string,
 ): void {
-  const allDrafts = [...drafts];
-  const getNextId = createIdSequence(sumBy(allDrafts, countRows), createId);
   const exercisesById = new Map(readExercises(database).map((exercise) => [exercise.id, exercise]));
   const insertSessionRow = prepareInsert(database, sessions);
   const insertSessionExerciseRow = prepareInsert(database, sessionExercises);
@@ -49,7 +32,7 @@ export function insertFinishedSessions(
   function insertSets({ id, sessionId, exerciseId }: SessionExercise, sets: SetDraft[]) {
     sets.forEach(({ reps, weightKg, isWarmup }, setIndex) =>
       insertSetEntryRow({
-        id: getNextId(),
+        id: createId(),
         sessionId,
         sessionExerciseId: id,
         exerciseId,
@@ -63,15 +46,13 @@ export function insertFinishedSessions(
     );
   }
 
-  for (const { exercises, ...sessionFields } of allDrafts) {
+  for (const { exercises, ...sessionFields } of drafts) {
     const session = {
       ...sessionFields,
       ...NO_REST,
-      id: getNextId(),
+      id: createId(),
       state: 'finished' as const,
-      finishedAt: moment(sessionFields.startedAt)
-        .add(sessionFields.durationSec ?? 0, 'seconds')
-        .toDate(),
+      finishedAt: calculateFinishTime(sessionFields.startedAt, sessionFields.durationSec),
     };
     const details = exercises.map(({ exerciseId, sets }, position) => {
       const { loadType } = requireRow(exercisesById.get(exerciseId), 'exercises', exerciseId);
@@ -79,7 +60,7 @@ export function insertFinishedSessions(
       const derivedFields = deriveSessionExerciseFields(session, workingSets, loadType);
       const weightKg = derivedFields.topSetWeightKg ?? 0;
       const row: SessionExercise = {
-        id: getNextId(),
+        id: createId(),
         ...DEFAULT_PRESCRIPTION,
         ...derivedFields,
         sessionId: session.id,
