@@ -18,5 +18,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 // Reanimated's mock of `useAnimatedRef` is not callable, which the reorderable list requires.
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
-  useAnimatedRef: jest.requireActual('react-native-reanimated').useAnimatedRef,
+  useAnimatedRef: () =>
+    require('react').useCallback(function ref(value) {
+      ref.current = value;
+    }, []),
 }));
