@@ -42,10 +42,15 @@ export function DialogHost() {
   const options = use(DialogOptionsContext);
   const setOptions = use(SetDialogOptionsContext);
   const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_FRACTION;
+  const [hasClosed, setHasClosed] = useState(false);
   useModalRegistration(options !== null);
-  if (!options) return null;
+  if (!options) return hasClosed && <DoubleTapGuard />;
 
-  const closeDialog = () => setOptions?.(null);
+  function closeDialog() {
+    setHasClosed(true);
+    setOptions?.(null);
+  }
+
   return (
     <Dialog isOpen animation="disable-all" onOpenChange={closeDialog}>
       <Dialog.Portal disableFullWindowOverlay>

@@ -11,6 +11,7 @@ import { useBottomInset } from '../layout/Screen';
 import { useThemeColor } from '../theme/colors';
 import { LabelsContext } from '../theme/labels';
 import { DURATION_MS } from '../theme/motion';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 const ANIMATION_CONFIG = { duration: DURATION_MS.long };
 /** Leaves horizontal swipes to the sheet's content. */
@@ -52,12 +53,7 @@ export function SheetPanel({
   }, [isOpen, backdropOpacity]);
 
   return (
-    <View
-      collapsable={false}
-      aria-hidden={!isOpen}
-      className="absolute inset-0"
-      pointerEvents={isOpen ? 'auto' : 'none'}
-    >
+    <View collapsable={false} aria-hidden={!isOpen} className="absolute inset-0">
       <Animated.View className="absolute inset-0 bg-backdrop" style={backdropStyle}>
         <Pressable aria-hidden tabIndex={-1} className="flex-1" onPress={onClose} />
       </Animated.View>
@@ -114,6 +110,7 @@ export function SheetPanel({
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      {!isOpen && <DoubleTapGuard />}
     </View>
   );
 }

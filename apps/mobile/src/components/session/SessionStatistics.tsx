@@ -31,7 +31,10 @@ export function SessionStatistics({ session, volumeChangePercent = null }: Sessi
   return (
     <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
       <Statistic {...duration} caption={t('summary.duration')} />
-      <Statistic value={formatNumber(workingSetCount)} caption={t('summary.sets')} />
+      <Statistic
+        value={formatNumber(workingSetCount)}
+        caption={t('summary.sets', { count: workingSetCount })}
+      />
       <Statistic value={formatWeightValue(volumeKg)} unit={unit} caption={describeVolume()} />
     </View>
   );

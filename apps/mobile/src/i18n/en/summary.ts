@@ -1,7 +1,8 @@
 export const summary = {
   title: '{{day}} done',
   duration: 'Duration',
-  sets: 'Sets',
+  sets_one: 'Set',
+  sets_other: 'Sets',
   volume: 'Volume',
   volumeUp: 'Volume, up {{percent}}%',
   volumeDown: 'Volume, down {{percent}}%',

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/doubleTap';
 import { isDetached } from '@/domain/activeExercise';
 import type { ActiveExercise, ActiveSession } from '@/domain/model';
 import { findNextExercise, hasPendingSets } from '@/domain/setChips';
-import { DOUBLE_TAP_INTERVAL_MS } from './doubleTap';
 
 type Selection = {
   sessionExerciseId: string | undefined;

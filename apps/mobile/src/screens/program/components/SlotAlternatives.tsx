@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/doubleTap';
 import type { Database } from '@/data/database';
 import { readExercise } from '@/data/exercises';
 import { readProgramSlots, type ProgramSlotDetail } from '@/data/programSlots';
@@ -12,9 +13,6 @@ import { useQuery } from '@/hooks/useQuery';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useSlotActions } from '../useSlotActions';
 import { useThrottle } from '../useThrottle';
-
-/** A swap or removal moves another button under the second tap of a double tap. */
-const ACTION_INTERVAL_MS = 450;
 
 function readAlternatives(database: Database, day: Day, alternativeIds: string[]) {
   const slots = readProgramSlots(database, day);
@@ -33,7 +31,8 @@ export function SlotAlternatives({ slot }: SlotAlternativesProps) {
   const isNarrowScreen = useIsNarrowScreen();
   const alternatives = useQuery(readAlternatives, slot.day, slot.alternativeIds);
   const actions = useSlotActions(slot);
-  const runThrottled = useThrottle(ACTION_INTERVAL_MS);
+  // A swap or removal moves another button under the second tap of a double tap.
+  const runThrottled = useThrottle(DOUBLE_TAP_INTERVAL_MS);
   const day = t(`training.day.${slot.day}`);
   return (
     <FadeIn className="px-[15px] pb-[15px]">

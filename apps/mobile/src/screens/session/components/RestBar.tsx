@@ -1,10 +1,10 @@
 import { FadeIn, InverseCard, useBottomInset } from '@trisplit/ui';
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/doubleTap';
 import type { ActiveSession } from '@/domain/model';
 import { getRestTimer, type RestTimer } from '@/domain/restTimer';
 import { useIsRestOver } from '@/hooks/useIsRestOver';
-import { DOUBLE_TAP_INTERVAL_MS } from '../doubleTap';
 import { RestControls } from './RestControls';
 import { RestOverNotice } from './RestOverNotice';
 

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 import { logSetEntry } from '@/application/session/setOperations';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/doubleTap';
 import type { ActiveExercise, SetEntry, SetValues } from '@/domain/model';
 import { buildSetChips, type SetChip } from '@/domain/setChips';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useOperation } from '@/hooks/useOperation';
-import { DOUBLE_TAP_INTERVAL_MS } from '../doubleTap';
 import { SetChipButton } from './SetChipButton';
 import { SetSheet } from './SetSheet';
 

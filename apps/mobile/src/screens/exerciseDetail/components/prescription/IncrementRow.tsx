@@ -19,7 +19,7 @@ type IncrementFormProps = {
 
 function IncrementForm({ initialIncrementKg, defaultIncrementKg, onSave }: IncrementFormProps) {
   const { t } = useTranslation();
-  const { unit, formatNumber, formatExactWeight } = useFormatter();
+  const { formatAmount, formatExactWeight } = useFormatter();
   const shownIncrementKg = initialIncrementKg ?? defaultIncrementKg;
   const field = useWeightField(shownIncrementKg, INCREMENT_KG_RANGE);
 
@@ -38,7 +38,7 @@ function IncrementForm({ initialIncrementKg, defaultIncrementKg, onSave }: Incre
         hint={t('exerciseDetail.prescription.incrementHint')}
         inputMode="decimal"
         field={field}
-        step={{ value: FIELD_STEP, label: `${formatNumber(FIELD_STEP)} ${unit}` }}
+        step={{ value: FIELD_STEP, label: formatAmount(FIELD_STEP) }}
         onSubmitEditing={saveIncrement}
       />
       <View className="gap-2">

@@ -16,7 +16,7 @@ type BarLoadCardProps = { activeExercise: ActiveExercise };
 
 export function BarLoadCard({ activeExercise }: BarLoadCardProps) {
   const { t } = useTranslation();
-  const { formatExactWeight, formatNumber, formatPlates, formatWeight } = useFormatter();
+  const { formatAmount, formatExactWeight, formatPlates, formatWeight } = useFormatter();
   const runOperation = useOperation();
   const { unit, barWeight } = useBarbell();
   const load = useBarLoad(activeExercise);
@@ -39,7 +39,7 @@ export function BarLoadCard({ activeExercise }: BarLoadCardProps) {
           {t('guidance.plates.perSide', { plates })}
         </Text>
         <Text variant="caption" color="muted" className="px-4 text-center">
-          {t('guidance.plates.total', { weight, bar: `${formatNumber(barWeight)} ${unit}` })}
+          {t('guidance.plates.total', { weight, bar: formatAmount(barWeight) })}
         </Text>
       </View>
       {!isExactLoad(load, weightKg, unit) && (
