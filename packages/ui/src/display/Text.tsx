@@ -64,7 +64,7 @@ export function Text({
 }: TextProps) {
   // Android scales a fixed line height beyond `maxFontSizeMultiplier`.
   const needsNaturalLineHeight =
-    Platform.OS === 'android' && PixelRatio.getFontScale() > (maxFontSizeMultiplier ?? Infinity);
+    Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontSizeMultiplier;
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
