@@ -18,7 +18,7 @@ beforeEach(async () => {
   server = await startDriveServer();
 });
 
-afterEach(() => server.close());
+afterEach(() => server.stopServer());
 
 function createAdapter({ accessToken = TEST_ACCESS_TOKEN, timeoutMs = 15_000 } = {}) {
   const tokenSource = {

@@ -70,10 +70,10 @@ export async function startDriveServer() {
     else if (result !== 'stall') await sendResponse(outgoing, result);
   }
 
-  async function close() {
+  async function stopServer() {
     server.closeAllConnections();
     await once(server.close(), 'close');
   }
 
-  return { url, requests, behavior, close };
+  return { url, requests, behavior, stopServer };
 }

@@ -1,9 +1,11 @@
 // Usage: npm run screenshots -- [--scale N] [scene name prefix…]
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
+import { errors } from 'playwright-core';
 import { withPreview, type Preview } from '../browser/withPreview';
 import { SCENES } from './allScenes';
 import { captureScene, OUTPUT_DIRECTORY } from './captureScene';
+import type { Scene } from './Scene';
 
 const CONCURRENT_PAGE_COUNT = Math.min(availableParallelism(), 4);
 
@@ -18,13 +20,25 @@ const scenes = Object.entries(SCENES).filter(
 if (scenes.length === 0)
   throw new Error(`No scene name starts with any of: ${prefixes.join(', ')}`);
 
+/** Retries once after a timeout: a busy machine can miss a toast. A page error is not retried. */
+async function captureWithRetry(preview: Preview, name: string, scene: Scene): Promise<void> {
+  const options = { scale: Number(values.scale) };
+  try {
+    await captureScene(preview, name, scene, options);
+  } catch (error) {
+    if (!(error instanceof errors.TimeoutError)) throw error;
+    console.log(`retrying ${name} after a timeout`);
+    await captureScene(preview, name, scene, options);
+  }
+}
+
 async function captureScenes(preview: Preview): Promise<void> {
   // The workers share one iterator, so each scene is captured once.
   const queue = scenes.values();
   async function runWorker() {
     for (const [name, scene] of queue) {
       try {
-        await captureScene(preview, name, scene, { scale: Number(values.scale) });
+        await captureWithRetry(preview, name, scene);
         console.log(`captured ${name}`);
       } catch (error) {
         console.error(`FAILED ${name}:`, error);
