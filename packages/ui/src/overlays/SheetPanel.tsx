@@ -4,7 +4,7 @@ import { use, useEffect, useRef, type PropsWithChildren } from 'react';
 import { Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/Button';
 import { Text } from '../display/Text';
 import { useBottomInset } from '../layout/Screen';
@@ -17,6 +17,8 @@ const ANIMATION_CONFIG = { duration: DURATION_MS.long };
 /** Leaves horizontal swipes to the sheet's content. */
 const PAN_ACTIVATION_OFFSETS: [number, number] = [-10, 10];
 const CORNER_RADIUS = 28;
+/** Must be positive: an open sheet ignores a move to position 0, as when the keyboard lengthens it. */
+const MIN_TOP_GAP = 12;
 
 export type SheetProps = PropsWithChildren<{
   isOpen: boolean;
@@ -39,6 +41,7 @@ export function SheetPanel({
   const sheetRef = useRef<BottomSheet>(null);
   const labels = use(LabelsContext);
   const topInset = useSafeAreaInsets().top;
+  const maxHeight = useSafeAreaFrame().height - topInset - MIN_TOP_GAP;
   const bottomInset = useBottomInset();
   // An edge-to-edge window does not resize for the keyboard, so the content is padded by its height.
   const keyboardHeight = useKeyboardState((state) => state.height);
@@ -63,6 +66,7 @@ export function SheetPanel({
         accessibilityRole={null}
         accessibilityLabel={null}
         topInset={topInset}
+        maxDynamicContentSize={maxHeight}
         activeOffsetY={PAN_ACTIVATION_OFFSETS}
         enablePanDownToClose={isSwipeable}
         animationConfigs={ANIMATION_CONFIG}

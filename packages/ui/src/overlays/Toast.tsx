@@ -10,6 +10,7 @@ import { InverseCard } from '../display/Card';
 import { FadeIn } from '../display/FadeIn';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { useIsModalOpen } from './modalCount';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
@@ -31,12 +32,16 @@ type ToastProps = { options: ToastOptions; onHide: () => void };
 function Toast({ options, onHide }: ToastProps) {
   const { message, icon = CircleCheck, isError = false, action } = options;
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const bottom = Math.max(keyboardHeight, useSafeAreaInsets().bottom) + BOTTOM_OFFSET;
+  const { top, bottom } = useSafeAreaInsets();
+  // At the bottom, the toast would cover the fields of an open sheet.
+  const position = useIsModalOpen()
+    ? { top }
+    : { bottom: Math.max(keyboardHeight, bottom) + BOTTOM_OFFSET };
   return (
     <FadeIn
       offsetY={16}
       className="absolute inset-x-5"
-      style={{ bottom, pointerEvents: action ? 'auto' : 'none' }}
+      style={{ ...position, pointerEvents: action ? 'auto' : 'none' }}
     >
       <InverseCard className="min-h-14 flex-row items-center gap-2.5 border-white/25 py-1.5 pr-1.5 pl-4">
         <Icon icon={isError ? CircleAlert : icon} color={isError ? 'danger' : 'accent-text'} />
